@@ -1,0 +1,29 @@
+from collections import defaultdict
+from typing import Any
+
+from drf_spectacular.utils import OpenApiResponse, extend_schema
+
+from community.errors import HTTP_STATUS_BY_CODE, ErrorCode
+from community.serializers.outputs import ApiErrorSerializer
+
+COMMON_ERRORS = [ErrorCode.SERVER_ERROR, ErrorCode.SERVICE_UNAVAILABLE]
+TOKEN_ERRORS = [ErrorCode.NOT_AUTHENTICATED]
+POST_PATH_ERRORS = [*TOKEN_ERRORS, ErrorCode.NOT_FOUND, ErrorCode.POST_NOT_FOUND]
+
+
+def document_operation(
+    operation_id: str, responses: dict[int, Any], errors: list[ErrorCode], **options: Any
+) -> Any:
+    """`extend_schema`, with one error response per HTTP status that lists its codes."""
+    codes_by_status = defaultdict(list)
+    for code in [*errors, *COMMON_ERRORS]:
+        codes_by_status[HTTP_STATUS_BY_CODE[code]].append(f"`{code.value}`")
+    error_responses = {
+        status: OpenApiResponse(ApiErrorSerializer, description=", ".join(codes))
+        for status, codes in sorted(codes_by_status.items())
+    }
+    return extend_schema(
+        operation_id=operation_id,
+        responses=responses | error_responses,
+        **{"request": None, **options},
+    )

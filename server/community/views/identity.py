@@ -1,0 +1,35 @@
+from rest_framework.permissions import AllowAny
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.throttling import BaseThrottle
+from rest_framework.views import APIView
+
+from community.authentication import require_identity
+from community.errors import ErrorCode
+from community.openapi import TOKEN_ERRORS, document_operation
+from community.serializers.outputs import IdentitySerializer
+from community.services.identities import create_identity, delete_identity
+from community.throttling import IdentityRateThrottle
+
+
+class IdentityView(APIView):
+    permission_classes = [AllowAny]
+
+    def perform_authentication(self, request: Request) -> None:
+        """Defer authentication to `delete`, so that a stale token does not block `post`."""
+
+    def get_throttles(self) -> list[BaseThrottle]:
+        return [IdentityRateThrottle()] if self.request.method == "POST" else []
+
+    @document_operation(
+        "createIdentity", {201: IdentitySerializer}, [ErrorCode.IDENTITY_RATE_LIMITED], auth=[]
+    )
+    def post(self, request: Request) -> Response:
+        """Create an anonymous identity. An Authorization header is ignored."""
+        return Response(IdentitySerializer(create_identity()).data, status=201)
+
+    @document_operation("deleteIdentity", {204: None}, TOKEN_ERRORS, auth=[{"tokenAuth": []}])
+    def delete(self, request: Request) -> Response:
+        """Delete the identity, its reactions and its mutes. Its posts show "deleted user"."""
+        delete_identity(require_identity(request))
+        return Response(status=204)
