@@ -1,0 +1,92 @@
+import {
+  type ColumnRole,
+  type Layout,
+  LAYOUTS,
+  NEUTRAL_WORDS,
+  type Quantity,
+  QUANTITY_COLUMNS,
+  ROLE_NAMES,
+  type SourceUnit,
+  UNIT_NAMES,
+} from './layouts';
+
+type NamedQuantity = { quantity: Quantity; unit: SourceUnit | null };
+
+/** The meaning of a header row. The index of an absent role is -1. */
+export type Columns = {
+  indexByRole: Record<ColumnRole, number>;
+  quantities: (NamedQuantity & { index: number })[];
+  layout: Layout | undefined;
+};
+
+/** Reduces a name to its lower-case letters and digits, with any '%' last: '% Body_fat' is 'bodyfat%'. */
+export function normalizeName(text: string): string {
+  const words = text.toLowerCase().split(/[^a-z0-9]+/);
+  const name = words.filter((word) => !NEUTRAL_WORDS.includes(word)).join('');
+  return text.includes('%') ? `${name}%` : name;
+}
+
+const unitsByName = new Map<string, SourceUnit>();
+for (const unit of Object.keys(UNIT_NAMES) as SourceUnit[]) {
+  for (const name of UNIT_NAMES[unit]) unitsByName.set(name, unit);
+}
+
+const quantitiesByName = new Map<string, NamedQuantity>();
+for (const { quantity, names, units } of QUANTITY_COLUMNS) {
+  for (const unit of units) {
+    const suffixes = unit ? UNIT_NAMES[unit].flatMap((name) => [name, `in${name}`]) : [''];
+    for (const name of names) {
+      for (const suffix of suffixes) quantitiesByName.set(name + suffix, { quantity, unit });
+    }
+  }
+}
+
+export function findUnit(text: string): SourceUnit | undefined {
+  return unitsByName.get(normalizeName(text));
+}
+
+/** Reads the name cell of a one-value-per-row file, which may end in a source: 'Weight (Google Fit)'. */
+export function findQuantity(text: string): NamedQuantity | undefined {
+  const nameWithoutSource = text.replace(/\((?!.*(trend|average|goal))[^()]*\)$/i, '');
+  return (
+    quantitiesByName.get(normalizeName(text)) ??
+    quantitiesByName.get(normalizeName(nameWithoutSource))
+  );
+}
+
+function findColumnIndex(headerNames: readonly string[], candidates: readonly string[]): number {
+  return candidates.map((name) => headerNames.indexOf(name)).find((index) => index >= 0) ?? -1;
+}
+
+/** Returns null unless `cells` name a date column and a measurement. `titles` are the cells above. */
+export function identifyColumns(
+  cells: readonly string[],
+  titles: readonly string[],
+): Columns | null {
+  const names = cells.map(normalizeName);
+  // A date column may state its format: 'Date (dd/mm/yyyy)'.
+  const bareNames = cells.map((cell) => normalizeName(cell.replace(/[([].*/, '')));
+  const dateIndex = findColumnIndex(bareNames, ROLE_NAMES.date);
+  if (dateIndex < 0) return null;
+
+  const layout = Object.values(LAYOUTS).find(
+    ({ signature, title }) =>
+      signature.every((name) => names.includes(name)) &&
+      (!title || titles.map(normalizeName).includes(title)),
+  );
+  const personNames = layout?.personColumn ? [layout.personColumn] : ROLE_NAMES.person;
+  const indexByRole = {
+    date: dateIndex,
+    person: findColumnIndex(names, personNames),
+    quantityName: findColumnIndex(names, ROLE_NAMES.quantityName),
+    amount: findColumnIndex(names, ROLE_NAMES.amount),
+    unit: findColumnIndex(names, ROLE_NAMES.unit),
+  };
+  const quantities = names.flatMap((name, index) => {
+    const namedQuantity = quantitiesByName.get(name);
+    const isIgnored = layout?.ignoredColumns?.includes(name);
+    return namedQuantity && !isIgnored ? { ...namedQuantity, index } : [];
+  });
+  const hasNamedAmounts = indexByRole.quantityName >= 0 && indexByRole.amount >= 0;
+  return quantities.length > 0 || hasNamedAmounts ? { indexByRole, quantities, layout } : null;
+}
