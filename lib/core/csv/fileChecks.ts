@@ -24,12 +24,15 @@ export function checkFileText(text: string): ImportRejection | null {
   if (text.startsWith(ZIP_SIGNATURE)) return createRejection(t('transfer.rejected.zipOrWorkbook'));
   const sizeRejection = checkSize(text.length);
   if (sizeRejection) return sizeRejection;
-  if (text.includes('\0')) return createRejection(t('transfer.rejected.notText'));
+  // UTF-16 and binary files have NUL characters from the start.
+  if (text.slice(0, 16).includes('\0')) return createRejection(t('transfer.rejected.notText'));
   return text.trim() === '' ? createRejection(t('transfer.rejected.empty')) : null;
 }
 
-export function checkRowCount(rowCount: number): ImportRejection | null {
-  if (rowCount <= MAX_ROW_COUNT) return null;
+/** Counts the lines that have a letter or a digit, which is much faster than parsing them. */
+export function checkRowCount(text: string, headerRowCount: number): ImportRejection | null {
+  const lineCount = text.match(/\w.*/g)?.length ?? 0;
+  if (lineCount - headerRowCount <= MAX_ROW_COUNT) return null;
   const limit = MAX_ROW_COUNT.toLocaleString('en-US');
   return createRejection(t('transfer.rejected.tooManyRows', { limit }));
 }

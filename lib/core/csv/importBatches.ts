@@ -7,6 +7,7 @@ export type ImportBatch = { importedAt: number; ids: string[] };
 
 /** An imported id holds the time of its import, so an import can be undone on any device. */
 const IMPORTED_ID_PATTERN = /^import-(\d+)-/;
+const SHARD_COUNT = 256;
 
 /** Compares to one decimal, so that 172.4 lb matches the 78.2 kg of another app's export. */
 function getDuplicateKey({ date, metric, value }: ImportedMeasurement): string {
@@ -34,11 +35,14 @@ export function createImportDrafts(
   measurements: readonly ImportedMeasurement[],
   importedAt: number,
 ): RecordDraft<'measurements'>[] {
-  // The hexadecimal index spreads the records evenly over the storage shards.
-  return measurements.map((measurement, index) => ({
-    ...measurement,
-    id: `import-${importedAt}-${index.toString(16).padStart(5, '0')}`,
-  }));
+  // An id's last two characters select its storage shard. Consecutive records share a shard, so
+  // the records are spread evenly and the store receives them in date order.
+  return measurements.map(({ date, metric, value }, index) => {
+    const shardIndex = Math.floor((index * SHARD_COUNT) / measurements.length);
+    const shardSuffix = shardIndex.toString(16).padStart(2, '0');
+    const id = `import-${importedAt}-${String(index).padStart(6, '0')}-${shardSuffix}`;
+    return { id, date, metric, value };
+  });
 }
 
 /** Returns the imports that still have a measurement, newest first. */

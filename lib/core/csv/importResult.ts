@@ -6,6 +6,7 @@ export type ImportedMeasurement = MeasurementSample & { metric: Metric };
 
 export type SkipReason =
   | 'noValue'
+  | 'otherMeasurement'
   | 'invalidDate'
   | 'futureDate'
   | 'invalidNumber'

@@ -55,7 +55,7 @@ function parseReadings(row: TableRow, table: Table, skippedRows: SkippedRow[]): 
     if (cellText === '' || readings.some((reading) => reading.quantity === quantity)) continue;
     const amount = parseAmount(cellText, unit);
     if (amount === 'invalid') skippedRows.push({ rowNumber, reason: 'invalidNumber', cellText });
-    else if (amount !== 'missing') readings.push({ ...amount, quantity, cellText });
+    else if (amount !== 'missing') readings.push({ number: amount.number, unit: amount.unit, quantity, cellText });
   }
   const massUnit = readings.find(({ quantity }) => quantity === 'weight')?.unit ?? table.massUnit;
   for (const reading of readings) {
@@ -89,7 +89,9 @@ export function parseSourceRows(
     } else if (cellText && !hasTimeOnly && cells.join('').trim() === cellText) {
       headingDateText = cellText;
     } else if (skippedRows.length === previousSkipCount) {
-      skippedRows.push({ rowNumber, reason: 'noValue', cellText: '' });
+      const nameText = getCellText(row, table.indexByRole.quantityName);
+      const reason = nameText && !findQuantity(nameText) ? 'otherMeasurement' : 'noValue';
+      skippedRows.push({ rowNumber, reason, cellText: nameText });
     }
   }
   return sourceRows;

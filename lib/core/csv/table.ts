@@ -52,6 +52,9 @@ export function readTable(fileText: string): Table | ImportRejection {
     return createRejection(t('transfer.rejected.noHeader', { firstLine }));
   }
 
+  const rowCountRejection = checkRowCount(text, header.rowIndex + 1);
+  if (rowCountRejection) return rowCountRejection;
+
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
@@ -68,9 +71,7 @@ export function readTable(fileText: string): Table | ImportRejection {
     rows.push({ rowNumber: rowIndex + 1, cells });
   }
   const massUnit = findTitleUnit(header.titles) ?? layout?.massUnit;
-  return (
-    checkRowCount(rows.length) ?? { ...header.columns, headerCells: header.cells, rows, massUnit }
-  );
+  return { ...header.columns, headerCells: header.cells, rows, massUnit };
 }
 
 /** Returns a cell's text without padding or the apostrophe that marks text in a spreadsheet. */

@@ -8,7 +8,7 @@ import { toMetricValue, type WeightUnit } from '@/lib/core/model/units';
 export type Amount = { number: number; unit: SourceUnit | undefined };
 
 const MISSING_PATTERN = /^([-–—?.\s]*|#?n\/?a|null|nan|none)$/i;
-const AMOUNT_PATTERN = /^(\d[\d.,]*|[.,]\d+)\s*([a-z%"”][a-z%.\s]*)?$/i;
+const AMOUNT_PATTERN = /^([\d.,]*\d(?:\s\d{3})?)\s*([a-z%"”][a-z%.\s]*)?$/i;
 const STONE_PATTERN = /^(\d+)\s*st(?:ones?)?\s*(?:(\d[\d.,]*)\s*(?:lbs?)?)?$/i;
 const POUNDS_PER_STONE = 14;
 
@@ -27,19 +27,19 @@ export function parseAmount(
   text: string,
   columnUnit: SourceUnit | undefined,
 ): Amount | 'missing' | 'invalid' {
-  const [, numberText, unitText] = AMOUNT_PATTERN.exec(text) ?? [];
-  const [, stoneText, poundText = '0'] = STONE_PATTERN.exec(text) ?? [];
-  if (stoneText) {
-    const pounds = parseDecimal(poundText);
+  const stoneMatch = STONE_PATTERN.exec(text);
+  if (stoneMatch) {
+    const pounds = parseDecimal(stoneMatch[2] ?? '0');
     if (pounds === null) return 'invalid';
-    return { number: Number(stoneText) * POUNDS_PER_STONE + pounds, unit: 'lb' };
+    return { number: Number(stoneMatch[1]) * POUNDS_PER_STONE + pounds, unit: 'lb' };
   }
+  const [, numberText, unitText] = AMOUNT_PATTERN.exec(text) ?? [];
   if (!numberText) return MISSING_PATTERN.test(text) ? 'missing' : 'invalid';
 
   const unit = unitText ? findUnit(unitText.replace(/["”]/, 'in')) : columnUnit;
   // A weight in grams has five or six digits, so a separator before the last three groups them.
   const number = parseDecimal(
-    unit === 'g' ? numberText.replace(/^(\d{2,3})[.,](?=\d{3})/, '$1') : numberText,
+    unit === 'g' ? numberText.replace(/^(\d{2,3})[.,\s](?=\d{3})/, '$1') : numberText,
   );
   if (number === null || (unitText && !unit)) return 'invalid';
   return number === 0 ? 'missing' : { number, unit };

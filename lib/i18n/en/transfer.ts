@@ -24,6 +24,7 @@ export const transfer = {
     rowWithText: 'Row {{rowNumber}}: “{{text}}”',
     reason: {
       noValue: 'No measurement',
+      otherMeasurement: 'Another kind of measurement',
       invalidDate: 'Date not readable',
       futureDate: 'Date in the future',
       invalidNumber: 'Not a number',
@@ -36,6 +37,7 @@ export const transfer = {
     },
     help: {
       noValue: 'These rows have no weight or body measurement.',
+      otherMeasurement: 'Evenkeel tracks weight, waist, body fat, muscle mass and visceral fat.',
       invalidDate: 'A date needs a day, a month and a year, like 2026-03-14.',
       futureDate: 'The date is after today.',
       invalidNumber: 'A value needs to be a number, like 78.4.',

@@ -20,8 +20,9 @@ test.each([
   ['trailing delimiters', `${HEADER}2026-03-02,78.4,,\n2026-03-14,78.1,,`],
   ['units in the cells', 'Date,Weight\n2026-03-02,78.4kg\n2026-03-14,78.1 KG'],
   ['a unit column', 'Date,Weight,Unit\n2026-03-02,78.4,kg\n2026-03-14,78.1,kg'],
-  ['grouped grams', 'Date,Weight (g)\n2026-03-02,"78,400"\n2026-03-14,78100'],
+  ['grouped grams', 'Date,Weight (g)\n2026-03-02,"78,400"\n2026-03-14,78\u00A0100'],
   ['a weekday column', 'Day,Date,Weight in kg\nMon,2026-03-02,78.4\nSat,2026-03-14,78.1'],
+  ['a NUL character in a note', 'Date,Kg,Note\n2026-03-02,78.4,a\0b\n2026-03-14,78.1,'],
   ['a summary row', `${CLEAN_CSV}Average,78.25`],
 ])('%s give the result of the clean file', (_name, text) => {
   expect(listMeasurements(text)).toEqual(listMeasurements(CLEAN_CSV));
@@ -123,6 +124,7 @@ test.each([
   ['UTF-16', 'D\0a\0t\0e\0', /UTF-8/],
   ['no header', '2026-03-02,78.4', /“2026-03-02,78.4”.*“Date”/],
   ['only a trend column', 'Date,Weight trend\n2026-03-02,78.4', /measurement column/],
+  ['only other measurements', 'Date,Metric,Amount\n2026-03-02,Pulse,60', /“Pulse”.*tracks/],
   ['only a header', HEADER, /no measurements/],
   ['an unclosed quote', `${HEADER}2026-03-02,"78.4\n2026-03-03,78`, /Row 2.*quotation mark/],
   ['unquoted decimal commas', 'Date,Weight (kg),Note\n2026-03-02,78,4,', /Row 2.*comma/],
