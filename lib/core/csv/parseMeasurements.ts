@@ -24,7 +24,11 @@ import { isInMetricRange, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 
 /** Answers to `needsInput` results. What the file itself states takes precedence. */
-export type ImportAnswers = { weightUnit?: WeightUnit; dateOrder?: DateOrder; profileName?: string };
+export type ImportAnswers = {
+  weightUnit?: WeightUnit;
+  dateOrder?: DateOrder;
+  profileName?: string;
+};
 
 type DatedRow = SourceRow & { date: LocalDate };
 

@@ -38,7 +38,10 @@ function listValueCells(row: TableRow, { indexByRole, quantities }: Table): Valu
   if (!named) return cells;
   if (unitText && !rowUnit && getDimension(named.quantity)) return null;
   const cellText = getCellText(row, indexByRole.amount);
-  return [...cells, { quantity: named.quantity, cellText, unit: rowUnit ?? named.unit ?? undefined }];
+  return [
+    ...cells,
+    { quantity: named.quantity, cellText, unit: rowUnit ?? named.unit ?? undefined },
+  ];
 }
 
 /** Returns one reading per quantity: the first column that has a value. */
@@ -55,7 +58,8 @@ function parseReadings(row: TableRow, table: Table, skippedRows: SkippedRow[]): 
     if (cellText === '' || readings.some((reading) => reading.quantity === quantity)) continue;
     const amount = parseAmount(cellText, unit);
     if (amount === 'invalid') skippedRows.push({ rowNumber, reason: 'invalidNumber', cellText });
-    else if (amount !== 'missing') readings.push({ number: amount.number, unit: amount.unit, quantity, cellText });
+    else if (amount !== 'missing')
+      readings.push({ number: amount.number, unit: amount.unit, quantity, cellText });
   }
   const massUnit = readings.find(({ quantity }) => quantity === 'weight')?.unit ?? table.massUnit;
   for (const reading of readings) {
