@@ -1,0 +1,150 @@
+import { type DailySeries, type DailyValue, sliceSeries } from './series';
+import { calculateWeeklySlope } from './statistics';
+
+/** A metric's ordinary variation, as fractions of its current value. */
+export type NoiseProfile = {
+  /** The smallest change between consecutive readings that the detector assumes. */
+  noiseFloor: number;
+  /** Slow variation that more readings do not average out. */
+  driftAllowance: number;
+};
+
+/** The least-squares line through the last `weekCount` weeks. */
+export type SustainedRise = { trendPerWeek: number; weekCount: number };
+
+/** In the metric's stored unit. */
+type Variation = { noise: number; noiseFloor: number; drift: number };
+type FittedLine = SustainedRise & { marginRatio: number };
+
+const HISTORY_DAYS = 182;
+const RECENT_DAYS = 21;
+/** A result depends on no reading older than this. */
+export const RISE_LOOKBACK_DAYS = HISTORY_DAYS + RECENT_DAYS;
+const MIN_READING_COUNT = 4;
+/** The baseline ends this long before the latest reading, so a slow rise does not lift it. */
+const BASELINE_GAP_DAYS = 35;
+const SHORT_BASELINE_DAYS = 42;
+const OUTLIER_NOISE_MULTIPLE = 4;
+const SHORT_PERIOD_DAYS = [21, 28, 42, 56];
+const ALL_PERIOD_DAYS = [...SHORT_PERIOD_DAYS, 84, HISTORY_DAYS];
+const MIN_LINE_SPAN_DAYS = 14;
+/** The end of a fitted line varies more than a mean does, so its rise must exceed this many margins. */
+const LINE_MARGIN_MULTIPLE = 2.5;
+
+const SLOPE_WINDOW_DAYS = 21;
+const MIN_SLOPE_DAYS = 5;
+/** Keeps a limit exclusive under floating-point error, as in the slope of equal readings. */
+export const EPSILON = 1e-9;
+
+/** Returns the weekly slope of the 21 days ending on `day`, or null with under 5 days logged. */
+export function calculateRecentSlope(series: DailySeries, day: number): number | null {
+  const readings = sliceSeries(series, day - SLOPE_WINDOW_DAYS + 1, day);
+  return readings.length < MIN_SLOPE_DAYS ? null : calculateWeeklySlope(readings);
+}
+
+/** Whether the 21-day slope is positive; with under 5 days in it, that of the last 5 days logged. */
+export function isRising(series: DailySeries, day: number): boolean {
+  const slope =
+    calculateRecentSlope(series, day) ??
+    calculateWeeklySlope(sliceSeries(series, -Infinity, day).slice(-MIN_SLOPE_DAYS));
+  return slope !== null && slope > EPSILON;
+}
+
+function calculateSeriesMean(series: DailySeries): number {
+  return series.reduce((sum, { value }) => sum + value, 0) / series.length;
+}
+
+function calculateMedianChange(series: DailySeries): number {
+  const changes = series
+    .slice(1)
+    .map(({ value }, index) => Math.abs(value - (series[index] as DailyValue).value));
+  return new Float64Array(changes).sort()[changes.length >> 1] ?? 0;
+}
+
+/** Drops each reading that is over `limit` above, or over `limit` below, all of its neighbours. */
+function removeOutliers(series: DailySeries, limit: number): DailySeries {
+  return series.filter(({ value }, index) => {
+    const previous = (series[index - 1] ?? series[index + 1])?.value ?? value;
+    const next = series[index + 1]?.value ?? previous;
+    return value <= Math.max(previous, next) + limit && value >= Math.min(previous, next) - limit;
+  });
+}
+
+/** Returns the mean of `later` minus the mean of `earlier`, in margins. */
+function compareMeans(later: DailySeries, earlier: DailySeries, { noise, drift }: Variation) {
+  const margin = drift + noise * Math.sqrt(1 / later.length + 1 / earlier.length);
+  return (calculateSeriesMean(later) - calculateSeriesMean(earlier)) / margin;
+}
+
+/** Returns all of `earlier`, or its last six weeks when the level changed before them. */
+function selectBaseline(earlier: DailySeries, lastDay: number, variation: Variation): DailySeries {
+  const newer = sliceSeries(earlier, lastDay - SHORT_BASELINE_DAYS + 1, lastDay);
+  const older = earlier.slice(0, earlier.length - newer.length);
+  if (newer.length < MIN_READING_COUNT || older.length === 0) return earlier;
+  return Math.abs(compareMeans(newer, older, variation)) > 1 ? newer : earlier;
+}
+
+/** Returns the recent mean minus the baseline mean in margins, or null without a baseline. */
+function compareWithBaseline(series: DailySeries, latestDay: number, variation: Variation) {
+  const recentCount = sliceSeries(series, latestDay - RECENT_DAYS + 1, latestDay).length;
+  const recent = series.slice(-Math.max(recentCount, MIN_READING_COUNT));
+  const baselineEndDay = latestDay - BASELINE_GAP_DAYS;
+  const earlier = sliceSeries(series.slice(0, -recent.length), -Infinity, baselineEndDay);
+  if (earlier.length < MIN_READING_COUNT) return null;
+  return compareMeans(recent, selectBaseline(earlier, baselineEndDay, variation), variation);
+}
+
+/** Fits a line to `series`. Its noise is the scatter around the line, which a steep rise leaves small. */
+function fitLine(series: DailySeries, { noiseFloor, drift }: Variation): FittedLine | null {
+  const spanDays = (series.at(-1)?.day ?? 0) - (series[0]?.day ?? 0);
+  if (series.length < MIN_READING_COUNT || spanDays < MIN_LINE_SPAN_DAYS) return null;
+  const trendPerWeek = calculateWeeklySlope(series) ?? 0;
+  const meanDay = series.reduce((sum, { day }) => sum + day, 0) / series.length;
+  const meanValue = calculateSeriesMean(series);
+  let daySquareSum = 0;
+  let residualSquareSum = 0;
+  for (const { day, value } of series) {
+    daySquareSum += (day - meanDay) ** 2;
+    residualSquareSum += (value - meanValue - (trendPerWeek * (day - meanDay)) / 7) ** 2;
+  }
+  const noise = Math.max(Math.sqrt(residualSquareSum / (series.length - 2)), noiseFloor);
+  const margin = drift + (noise * spanDays) / Math.sqrt(daySquareSum);
+  const spanWeeks = spanDays / 7;
+  return {
+    trendPerWeek,
+    weekCount: Math.round(spanWeeks),
+    marginRatio: (trendPerWeek * spanWeeks) / margin,
+  };
+}
+
+/**
+ * Returns the rise that the readings up to `day` show beyond their own variation, or null.
+ * The margin is the drift allowance plus one standard error. Either the recent mean exceeds the
+ * baseline by one margin, or a line through the latest weeks rises by 2.5 margins.
+ */
+export function detectSustainedRise(
+  series: DailySeries,
+  day: number,
+  profile: NoiseProfile,
+): SustainedRise | null {
+  const latestDay = sliceSeries(series, day - RECENT_DAYS + 1, day).at(-1)?.day;
+  if (latestDay === undefined) return null;
+  const history = sliceSeries(series, latestDay - HISTORY_DAYS, latestDay);
+  const level = calculateSeriesMean(history.slice(-MIN_READING_COUNT));
+  const noiseFloor = level * profile.noiseFloor;
+  const noise = Math.max(calculateMedianChange(history), noiseFloor);
+  const variation = { noise, noiseFloor, drift: level * profile.driftAllowance };
+  const readings = removeOutliers(history, OUTLIER_NOISE_MULTIPLE * noise);
+  if (!isRising(readings, day)) return null;
+
+  const baselineRatio = compareWithBaseline(readings, latestDay, variation);
+  const isAboveBaseline = baselineRatio !== null && baselineRatio > 1;
+  // When the baseline shows no rise, a long line would only repeat a rise that has ended.
+  const periods = isAboveBaseline || baselineRatio === null ? ALL_PERIOD_DAYS : SHORT_PERIOD_DAYS;
+  const [clearestLine] = periods
+    .flatMap((days) => fitLine(sliceSeries(readings, latestDay - days, latestDay), variation) ?? [])
+    .sort((first, second) => second.marginRatio - first.marginRatio);
+  const minRatio = isAboveBaseline ? EPSILON : LINE_MARGIN_MULTIPLE;
+  if (!clearestLine || clearestLine.marginRatio <= minRatio) return null;
+  return { trendPerWeek: clearestLine.trendPerWeek, weekCount: clearestLine.weekCount };
+}
