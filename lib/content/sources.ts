@@ -45,6 +45,84 @@ export const SOURCES = {
     citation: 'Lally et al., European Journal of Social Psychology, 2010',
     doi: '10.1002/ejsp.674',
   },
+  wilding2022: {
+    citation: 'Wilding et al. (STEP 1 extension), Diabetes, Obesity and Metabolism, 2022',
+    doi: '10.1111/dom.14725',
+  },
+  aronne2024: {
+    citation: 'Aronne et al. (SURMOUNT-4), JAMA, 2024',
+    doi: '10.1001/jama.2023.24945',
+  },
+  horn2025: {
+    citation: 'Horn et al., JAMA Internal Medicine, 2025',
+    doi: '10.1001/jamainternmed.2025.6112',
+  },
+  west2026: { citation: 'West et al., BMJ, 2026', doi: '10.1136/bmj-2025-085304' },
+  budini2026: { citation: 'Budini et al., eClinicalMedicine, 2026' },
+  jensen2024: {
+    citation: 'Jensen et al., eClinicalMedicine, 2024',
+    doi: '10.1016/j.eclinm.2024.102475',
+  },
+  polidori2016: { citation: 'Polidori et al., Obesity, 2016', doi: '10.1002/oby.21653' },
+  dhurandhar2025: {
+    citation: 'Dhurandhar et al., Nutrition & Diabetes, 2025',
+    doi: '10.1038/s41387-025-00382-x',
+  },
+  gudbergsen2024: { citation: 'Gudbergsen et al., European Congress on Obesity, 2024' },
+  surmountMaintain2026: { citation: 'SURMOUNT-MAINTAIN, Lancet, 2026, PMID 42119587' },
+  wing2006: {
+    citation: 'Wing et al. (STOP Regain), New England Journal of Medicine, 2006',
+    doi: '10.1056/NEJMoa061883',
+  },
+  madigan2015: {
+    citation:
+      'Madigan et al., International Journal of Behavioral Nutrition and Physical Activity, 2015',
+    doi: '10.1186/s12966-015-0267-4',
+  },
+  pacanowski2023: {
+    citation: 'Pacanowski et al., Applied Psychology: Health and Well-Being, 2023',
+    doi: '10.1111/aphw.12463',
+  },
+  nhsGrampian2020: { citation: 'NHS Grampian patient information, 2020' },
+  turicchi2020: {
+    citation: 'Turicchi et al., PLoS One, 2020',
+    doi: '10.1371/journal.pone.0232152',
+  },
+  kanellakis2023: {
+    citation: 'Kanellakis et al., American Journal of Human Biology, 2023',
+    doi: '10.1002/ajhb.23951',
+  },
+  frijaMasson2021: {
+    citation: 'Frija-Masson et al., JMIR mHealth and uHealth, 2021',
+    doi: '10.2196/22487',
+  },
+  look2025: {
+    citation: 'Look et al., Diabetes, Obesity and Metabolism, 2025',
+    doi: '10.1111/dom.16275',
+  },
+  sardeli2018: { citation: 'Sardeli et al., Nutrients, 2018', doi: '10.3390/nu10040423' },
+  mozaffarian2025: {
+    citation: 'Mozaffarian et al., American Journal of Clinical Nutrition, 2025',
+    doi: '10.1016/j.ajcnut.2025.04.023',
+  },
+  donnelly2009: {
+    citation: 'Donnelly et al., Medicine & Science in Sports & Exercise, 2009',
+    doi: '10.1249/MSS.0b013e3181949333',
+  },
+  bogh2023: { citation: 'Bogh et al., Sleep, 2023', doi: '10.1093/sleep/zsac295' },
+  moynihan2015: {
+    citation: 'Moynihan et al., Frontiers in Psychology, 2015',
+    doi: '10.3389/fpsyg.2015.00369',
+  },
+  mason2018: { citation: 'Mason et al., BMJ, 2018', doi: '10.1136/bmj.k4867' },
+  jenkins2014: {
+    citation: 'Jenkins and Tapper, British Journal of Health Psychology, 2014',
+    doi: '10.1111/bjhp.12050',
+  },
+  luszczynska2007: {
+    citation: 'Luszczynska et al., Health Psychology, 2007',
+    doi: '10.1037/0278-6133.26.4.507',
+  },
 } satisfies Record<string, Source>;
 
 export type SourceId = keyof typeof SOURCES;

@@ -1,0 +1,144 @@
+import { sumMinutes } from './activity';
+import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
+import { getMetricSeries } from './series';
+import { calculateMean } from './statistics';
+import { classifyZone, getZoneValue } from './zone';
+import { findZoneTarget, listZoneTargets } from './zoneHistory';
+
+import {
+  BELOW_RANGE_ACTION_IDS,
+  DEFAULT_ACTION_IDS,
+  PLAN_ACTIONS,
+  type PlanActionId,
+} from '@/lib/content/planActions';
+import { type CounterMove, findTrigger } from '@/lib/content/triggers';
+import { type LocalDate, shiftDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { Collections, Phase } from '@/lib/core/model/records';
+import { sliceByDate } from '@/lib/core/model/sorted';
+
+export const PLAN_FACTORS = ['foodNoise', 'sleep', 'activity'] as const;
+export type PlanFactor = (typeof PLAN_FACTORS)[number];
+
+/** In intensity points, hours a night or minutes a week. */
+export type FactorChange = {
+  recent: number;
+  previous: number;
+  direction: 'up' | 'down' | 'steady';
+};
+
+/** `factor` is the change that the action answers, or null for a default action. */
+export type PlanAction = { move: CounterMove; factor: PlanFactor | null };
+
+export type WeeklyPlan = {
+  /** A change is null when either period has too few records. */
+  changes: Record<PlanFactor, FactorChange | null>;
+  actions: PlanAction[];
+  isBelowRange: boolean;
+};
+
+const RECENT_DAYS = 14;
+const PREVIOUS_DAYS = 28;
+const MIN_RECORD_COUNT = 3;
+const MAX_ACTION_COUNT = 3;
+/** A smaller difference reads as steady. */
+const MIN_CHANGE: Record<PlanFactor, number> = { foodNoise: 0.5, sleep: 0.5, activity: 30 };
+
+function splitPeriods<Item extends { date: LocalDate }>(
+  records: readonly Item[],
+  today: LocalDate,
+) {
+  const previousEnd = shiftDate(today, -RECENT_DAYS);
+  return {
+    recent: sliceByDate(records, shiftDate(previousEnd, 1), today),
+    previous: sliceByDate(records, shiftDate(previousEnd, 1 - PREVIOUS_DAYS), previousEnd),
+  };
+}
+
+function describeChange(factor: PlanFactor, recent: number, previous: number): FactorChange {
+  if (Math.abs(recent - previous) < MIN_CHANGE[factor]) {
+    return { recent, previous, direction: 'steady' };
+  }
+  return { recent, previous, direction: recent > previous ? 'up' : 'down' };
+}
+
+function compareMeans<Item>(
+  factor: PlanFactor,
+  periods: { recent: Item[]; previous: Item[] },
+  getValue: (record: Item) => number,
+): FactorChange | null {
+  if (Math.min(periods.recent.length, periods.previous.length) < MIN_RECORD_COUNT) return null;
+  const recentMean = calculateMean(periods.recent.map(getValue)) ?? 0;
+  return describeChange(factor, recentMean, calculateMean(periods.previous.map(getValue)) ?? 0);
+}
+
+/** No recent activity counts as zero minutes; days before the first activity do not count. */
+function compareActivity({ activities }: Collections, today: LocalDate): FactorChange | null {
+  const { recent, previous } = splitPeriods(activities, today);
+  if (previous.length < MIN_RECORD_COUNT) return null;
+  const historyDays = toDayNumber(today) - toDayNumber(activities[0]?.date ?? today) + 1;
+  const previousDays = Math.min(PREVIOUS_DAYS, Math.max(7, historyDays - RECENT_DAYS));
+  return describeChange(
+    'activity',
+    (7 * sumMinutes(recent)) / RECENT_DAYS,
+    (7 * sumMinutes(previous)) / previousDays,
+  );
+}
+
+function isWeightBelowRange({ measurements, goals, profiles }: Collections, today: LocalDate) {
+  if (profiles[0]?.isWeightTrackingPaused) return false;
+  const day = toDayNumber(today);
+  const series = getMetricSeries(measurements, 'weight');
+  const target = findZoneTarget(listZoneTargets('weight', goals, series), day);
+  const value = getZoneValue(series, day)?.representativeValue;
+  if (!target || value === undefined) return false;
+  return value < target.baseline && classifyZone(value, target) !== 'green';
+}
+
+/** Physical hunger gets food; other food noise gets the counter-move of its top trigger. */
+function selectFoodNoiseMove(collections: Collections, today: LocalDate): CounterMove {
+  const { recent } = splitPeriods(collections.foodNoiseLogs, today);
+  if (findDominantHungerType(recent) === 'physical') return PLAN_ACTIONS.protein;
+  const triggerId = rankTriggers(recent)[0]?.triggerId;
+  // The counter-move for tiredness is an earlier bedtime; sharing one object avoids listing both.
+  if (triggerId === 'tiredness') return PLAN_ACTIONS.bedtime;
+  const trigger = triggerId ? findTrigger(triggerId, collections.customTriggers) : undefined;
+  return trigger?.counterMove ?? PLAN_ACTIONS.ifThenPlan;
+}
+
+function toDefaultActions(ids: readonly PlanActionId[]): PlanAction[] {
+  return ids.map((id) => ({ move: PLAN_ACTIONS[id], factor: null }));
+}
+
+/** Compares the 14 days ending on `today` with the 28 before and selects up to three actions. */
+export function buildWeeklyPlan(
+  collections: Collections,
+  phase: Phase,
+  today: LocalDate,
+): WeeklyPlan {
+  const logPeriods = splitPeriods(collections.foodNoiseLogs, today);
+  const checkInPeriods = splitPeriods(collections.checkIns, today);
+  const changes = {
+    foodNoise: compareMeans('foodNoise', logPeriods, ({ intensity }) => intensity),
+    sleep: compareMeans('sleep', checkInPeriods, ({ sleepHours }) => sleepHours),
+    activity: compareActivity(collections, today),
+  };
+  if (isWeightBelowRange(collections, today)) {
+    return { changes, actions: toDefaultActions(BELOW_RANGE_ACTION_IDS), isBelowRange: true };
+  }
+
+  const candidates: PlanAction[] = [];
+  if (changes.foodNoise?.direction === 'up') {
+    candidates.push({ move: selectFoodNoiseMove(collections, today), factor: 'foodNoise' });
+  }
+  if (changes.sleep?.direction === 'down') {
+    candidates.push({ move: PLAN_ACTIONS.bedtime, factor: 'sleep' });
+  }
+  if (changes.activity?.direction === 'down') {
+    candidates.push({ move: PLAN_ACTIONS.walk, factor: 'activity' });
+  }
+  candidates.push(...toDefaultActions(DEFAULT_ACTION_IDS[phase]));
+  const actions = candidates
+    .filter(({ move }, index) => candidates.findIndex((other) => other.move === move) === index)
+    .slice(0, MAX_ACTION_COUNT);
+  return { changes, actions, isBelowRange: false };
+}

@@ -1,0 +1,93 @@
+import { calculateMeanIntensity } from './cravings';
+import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
+import { getMetricSeries } from './series';
+import { calculateMean } from './statistics';
+import { listDailyZones, listZoneTargets } from './zoneHistory';
+
+import {
+  fromDayNumber,
+  getWeekStart,
+  type LocalDate,
+  shiftDate,
+  toDayNumber,
+} from '@/lib/core/model/localDate';
+import type { Collections, HungerType } from '@/lib/core/model/records';
+import { sliceByDate } from '@/lib/core/model/sorted';
+
+export const MIN_LOGGED_DAYS = 3;
+
+/** A figure is null when the week has no record of its kind. */
+export type WeekSummary = {
+  meanIntensity: number | null;
+  previousMeanIntensity: number | null;
+  dominantHungerType: HungerType | null;
+  topTriggerId: string | null;
+  /** Also null while weight tracking is paused. */
+  greenDayCount: number | null;
+  meanSleepHours: number | null;
+};
+
+export type WeeklyInsight = {
+  weekStart: LocalDate;
+  loggedDayCount: number;
+  /** Null with under 3 logged days. */
+  summary: WeekSummary | null;
+};
+
+/** Returns the Monday of every finished week since the first log, newest first. */
+export function listPastWeekStarts(
+  { foodNoiseLogs, checkIns, measurements }: Collections,
+  today: LocalDate,
+): LocalDate[] {
+  const [firstDate] = [foodNoiseLogs[0], checkIns[0], measurements[0]]
+    .flatMap((record) => record?.date ?? [])
+    .sort();
+  if (firstDate === undefined) return [];
+  const firstMonday = toDayNumber(getWeekStart(firstDate));
+  const weekStarts: LocalDate[] = [];
+  for (let day = toDayNumber(getWeekStart(today)) - 7; day >= firstMonday; day -= 7) {
+    weekStarts.push(fromDayNumber(day));
+  }
+  return weekStarts;
+}
+
+function countGreenDays({ measurements, goals, profiles }: Collections, weekStart: LocalDate) {
+  if (profiles[0]?.isWeightTrackingPaused) return null;
+  const series = getMetricSeries(measurements, 'weight');
+  const monday = toDayNumber(weekStart);
+  const zones = listDailyZones(
+    series,
+    listZoneTargets('weight', goals, series),
+    monday,
+    monday + 6,
+  );
+  return zones.some(Boolean) ? zones.filter((zone) => zone === 'green').length : null;
+}
+
+export function calculateWeeklyInsight(
+  collections: Collections,
+  weekStart: LocalDate,
+): WeeklyInsight {
+  const weekEnd = shiftDate(weekStart, 6);
+  const logs = sliceByDate(collections.foodNoiseLogs, weekStart, weekEnd);
+  const checkIns = sliceByDate(collections.checkIns, weekStart, weekEnd);
+  const measurements = sliceByDate(collections.measurements, weekStart, weekEnd);
+  const loggedDayCount = new Set([...logs, ...checkIns, ...measurements].map(({ date }) => date))
+    .size;
+  if (loggedDayCount < MIN_LOGGED_DAYS) return { weekStart, loggedDayCount, summary: null };
+
+  const previousLogs = sliceByDate(
+    collections.foodNoiseLogs,
+    shiftDate(weekStart, -7),
+    shiftDate(weekStart, -1),
+  );
+  const summary = {
+    meanIntensity: calculateMeanIntensity(logs),
+    previousMeanIntensity: calculateMeanIntensity(previousLogs),
+    dominantHungerType: findDominantHungerType(logs),
+    topTriggerId: rankTriggers(logs)[0]?.triggerId ?? null,
+    greenDayCount: countGreenDays(collections, weekStart),
+    meanSleepHours: calculateMean(checkIns.map(({ sleepHours }) => sleepHours)),
+  };
+  return { weekStart, loggedDayCount, summary };
+}
