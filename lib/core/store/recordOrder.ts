@@ -2,7 +2,6 @@ import type { AnyRecord } from './storageFormat';
 
 import { findPartitionIndex } from '@/lib/core/model/sorted';
 
-
 type SortableRecord = { id: string; updatedAt: number; date?: string; loggedAt?: number };
 
 /** Orders by date, then by time of logging or of the last change. The id makes the order total. */

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-
 import { type DeviceValue, parseDeviceValue } from './deviceValue';
 import { replaceRecords, sortRecords } from './recordOrder';
 import { ShardedStorage } from './shardedStorage';
@@ -135,8 +134,15 @@ export class RecordStore {
     return parseDeviceValue(definition, this.state.getState().deviceValues[definition.name]);
   }
 
-  setDeviceValue<Value>({ name }: DeviceValue<Value>, value: Value): Promise<void> {
+  setDeviceValue<Value>(definition: DeviceValue<Value>, value: Value): Promise<void> {
+    return this.updateDeviceValue(definition, () => value);
+  }
+
+  /** Calls `update` inside the write queue, so that it sees every earlier write. */
+  updateDeviceValue<Value>(definition: DeviceValue<Value>, update: (current: Value) => Value) {
     return this.enqueueWrite(async () => {
+      const { name } = definition;
+      const value = update(this.getDeviceValue(definition));
       await this.shardedStorage.writeDeviceValue(name, value);
       this.state.setState((state) => ({ deviceValues: { ...state.deviceValues, [name]: value } }));
     });
@@ -196,13 +202,18 @@ export class RecordStore {
           this.shardedStorage.getEntry(collection, record.id),
         );
         await this.shardedStorage.writeShard(collection, shardKey, entries);
-        replacedEntries.push(...previousEntries);
-        writtenEntries.push(...entries);
+        entries.forEach((entry, index) => {
+          // A change of sync state alone must not render the screens again.
+          if (entry.record === previousEntries[index]?.record) return;
+          replacedEntries.push(previousEntries[index]);
+          writtenEntries.push(entry);
+        });
         writtenShardCount += 1;
         onProgress?.(writtenShardCount / entriesByShardKey.size);
       }
     } finally {
-      if (writtenShardCount > 0) this.publishChanges(collection, replacedEntries, writtenEntries);
+      if (writtenEntries.length > 0)
+        this.publishChanges(collection, replacedEntries, writtenEntries);
     }
   }
 

@@ -13,7 +13,6 @@ import {
 import type { CollectionName } from '@/lib/core/model/records';
 import type { KeyValueStorage } from '@/lib/core/services/storage';
 
-
 type Shard = {
   collection: CollectionName;
   entries: Map<string, StoredEntry>;
