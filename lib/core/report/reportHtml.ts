@@ -22,9 +22,9 @@ const STYLES = markup`<style>
   h1, h2, p { margin: 0; }
   h1 { font-size: 22px; line-height: 28px; font-weight: 600; }
   h2 { font-size: 15px; line-height: 20px; font-weight: 600; margin-bottom: 3px; }
-  section, footer { margin-top: 16px; page-break-inside: avoid; }
+  section, footer { margin-top: 20px; page-break-inside: avoid; }
   article + article { page-break-before: always; }
-  article + article section { margin-top: 24px; }
+  article + article section { margin-top: 30px; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 0; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
   header { border-bottom: 2px solid #17302a; padding-bottom: 8px; }
@@ -41,8 +41,8 @@ const STYLES = markup`<style>
   svg text { font-size: 11px; fill: #4c5a51; }
   circle { fill: #59685e; }
   .green { fill: #eff8ed; }
-  .yellow { fill: #f0e0a6; }
-  .red { fill: #e5bcb1; }
+  .yellow { fill: #f2e4b0; }
+  .red { fill: #eac6bc; }
   .axis, .goal, .change, .trend { fill: none; stroke: #4c5a51; stroke-width: 0.75; }
   .goal { stroke-dasharray: 1.5 3; stroke-width: 1; }
   .change { stroke-dasharray: 5 3; }

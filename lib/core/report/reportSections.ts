@@ -46,8 +46,7 @@ function formatShare(count: number, total: number): string {
 
 function renderChartSection(report: ReportData): Markup {
   if (!report.weight) return renderNote(t('report.empty.weight'));
-  const legend = t('report.chart.legend', { count: report.weight.readings.length });
-  return markup`${renderWeightChart(report, report.weight)}${renderNote(legend)}`;
+  return renderWeightChart(report, report.weight);
 }
 
 function renderZoneDays({ zoneDays, dayCount, goal, profile: { unit } }: ReportData): Markup {
@@ -71,7 +70,7 @@ function renderOtherMeasurements({ otherMetrics, profile: { unit } }: ReportData
   if (otherMetrics.length === 0) return renderNote(t('report.empty.otherMeasurements'));
   const rows = otherMetrics.map(({ metric, first, latest, dayCount }) => {
     const renderValue = ({ day, value }: DailyValue) =>
-      markup`<td>${formatMeasurement(metric, value, unit)} <span class="note">${formatFullDate(fromDayNumber(day))}</span></td>`;
+      markup`<td>${formatMeasurement(metric, value, unit)} <span class="note">${t('report.onDate', { date: formatFullDate(fromDayNumber(day)) })}</span></td>`;
     const change =
       dayCount > 1
         ? formatSignedChange(metric, latest.value - first.value, unit)

@@ -126,7 +126,8 @@ function describeAlerts({ alertEpisodes, profile, weight }: ReportData): string[
   if (alertEpisodes.length > 0) {
     return alertEpisodes.map((episode) => describeEpisode(episode, profile.unit));
   }
-  return [weight ? t('report.summary.noAlerts') : t('report.empty.weight')];
+  const hasTrend = weight !== null && weight.weeklySlopeKg !== null;
+  return [t(hasTrend ? 'report.summary.noAlerts' : 'report.summary.noAlertData')];
 }
 
 /** The screen and the PDF both show these lines. */

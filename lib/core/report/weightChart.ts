@@ -131,12 +131,16 @@ export function renderWeightChart(report: ReportData, weight: Weight): Markup {
     toY: (weightKg) =>
       PLOT.top + Math.min(1, Math.max(0, (maxKg - weightKg) / (maxKg - minKg))) * plotHeight,
   };
+  // A chart that lies wholly in red says nothing with its bands.
+  const hasBands = periods.some(({ yellowMin, yellowMax }) => yellowMin < maxKg && yellowMax > minKg);
+  const readingLegend = t('report.chart.legend', { count: weight.readings.length });
+  const goalLegend = t(hasBands ? 'report.chart.goalLegend' : 'report.chart.distantGoal');
   return markup`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" width="${WIDTH}" height="${HEIGHT}" role="img" aria-label="${t('report.sections.weightChart')}">
-    ${periods.map((period, index) => renderBands(period, scales, index === periods.length - 1))}
+    ${hasBands && periods.map((period, index) => renderBands(period, scales, index === periods.length - 1))}
     ${renderWeightTicks(minKg, maxKg, report.profile.unit, scales)}
     ${renderDateTicks(firstDay, lastDay, scales)}
     ${renderChanges(report, scales)}
     <rect class="axis" x="${PLOT.left}" y="${PLOT.top}" width="${plotWidth}" height="${plotHeight}"/>
     ${renderReadings(report, weight, scales)}
-  </svg>`;
+  </svg><p class="note">${readingLegend} ${goalLegend}</p>`;
 }

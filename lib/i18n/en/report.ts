@@ -16,6 +16,7 @@ export const report = {
   emptyHelp: 'Choose a longer period, or log a weight to see your change and rate.',
   weighIn: 'Weigh in',
   dateRange: '{{start}} to {{end}}',
+  onDate: 'on {{date}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   onDays_one: 'on {{count}} day',
@@ -42,7 +43,7 @@ export const report = {
     change: 'Change',
     since: 'since {{date}}',
     rate: 'Rate',
-    perWeek: 'a week, over the period',
+    perWeek: 'a week, by trend line',
     noFigure: '–',
     tooFew: 'Too few entries',
     phase: 'Phase',
@@ -59,6 +60,7 @@ export const report = {
     belowStart: '{{value}}; latest is {{change}} ({{percent}}%) lower',
     aboveStart: '{{value}}; latest is {{change}} ({{percent}}%) higher',
     noAlerts: 'No sustained rise detected in this period',
+    noAlertData: 'None; too few weights in this period to tell',
     alertsPaused: 'Off while weight tracking is paused',
     episode_one: '{{metric}} {{rate}} a week over {{count}} week. Raised {{date}}, {{outcome}}.',
     episode_other: '{{metric}} {{rate}} a week over {{count}} weeks. Raised {{date}}, {{outcome}}.',
@@ -74,9 +76,11 @@ export const report = {
   },
   chart: {
     newGoal: 'New goal',
-    legend_one: 'Dot: the one day with a weigh-in. Dotted line: goal.',
+    goalLegend: 'Dotted line: goal.',
+    distantGoal: 'The goal is off this scale.',
+    legend_one: 'Dot: the one day with a weigh-in.',
     legend_other:
-      'Dots: {{count}} days with a weigh-in. Solid line: 7-day average, or the latest weight in a week with under 3. Dotted line: goal.',
+      'Dots: {{count}} days with a weigh-in. Solid line: 7-day average, or the latest weight in a week with under 3.',
   },
   zones: {
     none: 'No recent weight',
