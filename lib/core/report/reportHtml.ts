@@ -1,7 +1,3 @@
-import type { LocalDate } from '@/lib/core/model/localDate';
-import { t } from '@/lib/i18n';
-import { formatFullDate } from '@/lib/i18n/dates';
-
 import { type Markup, markup } from './markup';
 import type { ReportData } from './reportData';
 import {
@@ -12,6 +8,10 @@ import {
   type ReportSection,
 } from './reportSections';
 import { formatDateRange, listSummaryFacts, listSummaryFigures } from './reportSummary';
+
+import type { LocalDate } from '@/lib/core/model/localDate';
+import { t } from '@/lib/i18n';
+import { formatFullDate } from '@/lib/i18n/dates';
 
 const WEIGHT_SECTIONS: readonly ReportSection[] = ['weightChart', 'zoneDays'];
 
@@ -90,5 +90,6 @@ export function buildReportHtml(
   );
   return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${t('report.document.title')}</title>${STYLES}</head><body>${pages}</body></html>`.source;
+    <title>${t('report.document.title')}</title>${STYLES}</head><body>${pages}</body></html>`
+    .source;
 }

@@ -1,3 +1,5 @@
+import type { DateRange, ReportData } from './reportData';
+
 import type { AlertEpisode } from '@/lib/core/insights/alerts';
 import type { Profile } from '@/lib/core/model/records';
 import {
@@ -9,8 +11,6 @@ import {
 } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
-
-import type { DateRange, ReportData } from './reportData';
 
 export type SummaryFigure = { label: string; value: string; detail: string };
 export type SummaryFact = { label: string; lines: string[] };

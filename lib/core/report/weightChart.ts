@@ -1,12 +1,12 @@
+import { type Markup, markup } from './markup';
+import type { ReportData } from './reportData';
+
 import { getZoneLimits, getZoneValue, type Zone } from '@/lib/core/insights/zone';
 import { findZoneTarget } from '@/lib/core/insights/zoneHistory';
 import { fromDayNumber, toDayNumber } from '@/lib/core/model/localDate';
 import { toDisplayValue, toMetricValue, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
-
-import { type Markup, markup } from './markup';
-import type { ReportData } from './reportData';
 
 type Weight = NonNullable<ReportData['weight']>;
 type Scales = { toX(day: number): number; toY(weightKg: number): number };
@@ -132,7 +132,9 @@ export function renderWeightChart(report: ReportData, weight: Weight): Markup {
       PLOT.top + Math.min(1, Math.max(0, (maxKg - weightKg) / (maxKg - minKg))) * plotHeight,
   };
   // A chart that lies wholly in red says nothing with its bands.
-  const hasBands = periods.some(({ yellowMin, yellowMax }) => yellowMin < maxKg && yellowMax > minKg);
+  const hasBands = periods.some(
+    ({ yellowMin, yellowMax }) => yellowMin < maxKg && yellowMax > minKg,
+  );
   const readingLegend = t('report.chart.legend', { count: weight.readings.length });
   const goalLegend = t(hasBands ? 'report.chart.goalLegend' : 'report.chart.distantGoal');
   return markup`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" width="${WIDTH}" height="${HEIGHT}" role="img" aria-label="${t('report.sections.weightChart')}">

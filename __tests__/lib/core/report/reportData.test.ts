@@ -106,7 +106,9 @@ describe('the HTML', () => {
   test("escapes the user's text", async () => {
     const { foodNoiseLogs } = await loadDemoCollections('oneMonth');
     const report = await buildReport('empty', {
-      customTriggers: [{ id: 'own', label: '<img src=x> & "TV"', counterMove: '', isArchived: false }],
+      customTriggers: [
+        { id: 'own', label: '<img src=x> & "TV"', counterMove: '', isArchived: false },
+      ],
       foodNoiseLogs: foodNoiseLogs.map((log) => ({ ...log, triggerIds: ['own'] })),
     });
     expect(buildReportHtml(report, REPORT_SECTIONS, DEMO_TODAY)).toContain(
