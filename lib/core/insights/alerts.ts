@@ -5,7 +5,7 @@ import {
   detectRebound,
   type Rebound,
 } from './rebound';
-import { getMetricSeries, sliceSeries } from './series';
+import { type DailySeries, getMetricSeries, sliceSeries } from './series';
 import { isRising, RISE_LOOKBACK_DAYS, type SustainedRise } from './sustainedRise';
 import { findZoneTarget, listZoneTargets } from './zoneHistory';
 
@@ -39,20 +39,30 @@ const RESOLUTION_DAYS = 14;
 /** Episodes are replayed from this long before the range, which bounds `confirmedDate`. */
 const REPLAY_LEAD_DAYS = 182;
 
+/** Returns only the days that set a waist baseline, which may be years before the alert window. */
+function buildWaistBaselineSeries({ measurements, goals }: MeasuredCollections): DailySeries {
+  const readings = goals.flatMap(({ waistBaselineDate }) => {
+    const later = sliceByDate(measurements, waistBaselineDate, measurements.at(-1)?.date ?? '');
+    const date = later.find(({ metric }) => metric === 'waist')?.date;
+    return date ? sliceByDate(later, date, date) : [];
+  });
+  return getMetricSeries(readings, 'waist');
+}
+
 /** Reads only the measurements that the days from `firstDay` to `lastDay` depend on. */
 function createDetector(
-  { measurements, goals }: MeasuredCollections,
+  collections: MeasuredCollections,
   metric: AlertMetric,
   firstDay: number,
   lastDay: number,
 ) {
+  const { measurements, goals } = collections;
   const startDate = fromDayNumber(firstDay - RISE_LOOKBACK_DAYS);
   const series = getMetricSeries(
     sliceByDate(measurements, startDate, fromDayNumber(lastDay)),
     metric,
   );
-  // The waist baseline is a reading, which may be older than the window.
-  const baselineSeries = metric === 'waist' ? getMetricSeries(measurements, metric) : series;
+  const baselineSeries = metric === 'waist' ? buildWaistBaselineSeries(collections) : series;
   const targets = listZoneTargets(metric, goals, baselineSeries);
   const detectOnDay = (day: number) =>
     detectRebound(metric, series, findZoneTarget(targets, day)?.baseline ?? null, day);

@@ -24,7 +24,7 @@ const POSSIBLE_WEEK_COUNT = 3;
 const NOISE_PROFILES: Record<AlertMetric, NoiseProfile> = {
   weight: { noiseFloor: 0.005, driftAllowance: 0.0063 },
   waist: { noiseFloor: 0.01, driftAllowance: 0.008 },
-  bodyFat: { noiseFloor: 0.025, driftAllowance: 0.025 },
+  bodyFat: { noiseFloor: 0.02, driftAllowance: 0.02 },
 };
 
 function isAverageAbove(series: DailySeries, baseline: number, day: number): boolean {

@@ -24,6 +24,8 @@ const MIN_READING_COUNT = 4;
 /** The baseline ends this long before the latest reading, so a slow rise does not lift it. */
 const BASELINE_GAP_DAYS = 35;
 const SHORT_BASELINE_DAYS = 42;
+/** A lower baseline makes an alert likelier, so moving it down takes more than one margin. */
+const BASELINE_DROP_MARGINS = 1.5;
 const OUTLIER_NOISE_MULTIPLE = 4;
 const SHORT_PERIOD_DAYS = [21, 28, 42, 56];
 const ALL_PERIOD_DAYS = [...SHORT_PERIOD_DAYS, 84, HISTORY_DAYS];
@@ -81,7 +83,8 @@ function selectBaseline(earlier: DailySeries, lastDay: number, variation: Variat
   const newer = sliceSeries(earlier, lastDay - SHORT_BASELINE_DAYS + 1, lastDay);
   const older = earlier.slice(0, earlier.length - newer.length);
   if (newer.length < MIN_READING_COUNT || older.length === 0) return earlier;
-  return Math.abs(compareMeans(newer, older, variation)) > 1 ? newer : earlier;
+  const shift = compareMeans(newer, older, variation);
+  return shift > 1 || shift < -BASELINE_DROP_MARGINS ? newer : earlier;
 }
 
 /** Returns the recent mean minus the baseline mean in margins, or null without a baseline. */
