@@ -203,10 +203,12 @@ paths:
       - in: query
         name: before
         schema:
-          type: string
-          pattern: ^[0-9]{1,17}_[0-9a-f]{32}$
-          minLength: 1
-        description: '`next` of the previous page.'
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{1,17}_[0-9a-f]{32})?$
+          - type: string
+            maxLength: 0
+        description: '`next` of the previous page. Absent or empty for the first page.'
       tags:
       - posts
       security:
@@ -605,10 +607,12 @@ paths:
       - in: query
         name: after
         schema:
-          type: string
-          pattern: ^[0-9]{1,17}_[0-9a-f]{32}$
-          minLength: 1
-        description: '`next` of the previous page.'
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{1,17}_[0-9a-f]{32})?$
+          - type: string
+            maxLength: 0
+        description: '`next` of the previous page. Absent or empty for the first page.'
       - in: path
         name: id
         schema:
@@ -1151,6 +1155,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ReactionKind'
+          readOnly: true
       required:
       - myReactions
       - postId

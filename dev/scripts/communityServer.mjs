@@ -24,6 +24,8 @@ function buildEnvironment({ port, database }) {
     DJANGO_SETTINGS_MODULE: 'dev_settings',
     PYTHONPATH: [SERVER_DIRECTORY, DEV_SERVER_DIRECTORY].join(path.delimiter),
     PYTHONUNBUFFERED: '1',
+    // Without cached bytecode, every start compiles Django and its dependencies again.
+    PYTHONDONTWRITEBYTECODE: '',
   };
 }
 

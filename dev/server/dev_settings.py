@@ -18,7 +18,7 @@ from config.settings import *  # noqa: F403
 from config.settings import CACHES, MIDDLEWARE
 
 CACHES["default"] = CACHES["process"]
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = {"default": {"BACKEND": "channel_layer.ThreadSafeChannelLayer"}}
 CELERY_TASK_ALWAYS_EAGER = True
 
 SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False

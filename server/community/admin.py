@@ -66,7 +66,7 @@ class QueueFilter(admin.SimpleListFilter):
 class PostAdmin(ActionOnlyAdmin):
     list_display = ["created_at", "handle", "body", "count_reports", "status", "is_approved"]
     list_filter = [QueueFilter]
-    fields = [*list_display, "tag", "reply_to"]
+    fields = ["created_at", "handle", "body", "tag", "reply_to", "count_reports", "status"]
     search_fields = ["handle__exact"]
     search_help_text = "Search by exact handle."
     ordering = ["-created_at"]
@@ -104,7 +104,8 @@ class PostAdmin(ActionOnlyAdmin):
 
 @admin.register(Identity)
 class IdentityAdmin(ActionOnlyAdmin):
-    list_display = fields = ["handle", "is_banned"]
+    list_display = ["handle", "is_banned"]
+    fields = ["handle", "is_banned"]
     list_filter = ["is_banned"]
     search_fields = ["handle__exact"]
     ordering = ["handle"]

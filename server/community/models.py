@@ -118,10 +118,6 @@ class Post(models.Model):
         return f"Post {self.id}"
 
     @property
-    def is_author_deleted(self) -> bool:
-        return self.author_id is None
-
-    @property
     def reaction_counts(self) -> dict[str, int]:
         return {"heart": self.heart_count, "clap": self.clap_count, "strong": self.strong_count}
 

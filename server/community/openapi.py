@@ -1,10 +1,13 @@
 from collections import defaultdict
-from typing import Any
+from collections.abc import Callable
+from typing import Any, TypeVar
 
 from drf_spectacular.utils import OpenApiResponse, extend_schema
 
 from community.errors import HTTP_STATUS_BY_CODE, ErrorCode
 from community.serializers.outputs import ApiErrorSerializer
+
+ViewMethod = TypeVar("ViewMethod", bound=Callable[..., Any])
 
 COMMON_ERRORS = [ErrorCode.SERVER_ERROR, ErrorCode.SERVICE_UNAVAILABLE]
 TOKEN_ERRORS = [ErrorCode.NOT_AUTHENTICATED]
@@ -12,8 +15,12 @@ POST_PATH_ERRORS = [*TOKEN_ERRORS, ErrorCode.NOT_FOUND, ErrorCode.POST_NOT_FOUND
 
 
 def document_operation(
-    operation_id: str, responses: dict[int, Any], errors: list[ErrorCode], **options: Any
-) -> Any:
+    operation_id: str,
+    responses: dict[int, Any],
+    errors: list[ErrorCode],
+    request: Any = None,
+    **options: Any,
+) -> Callable[[ViewMethod], ViewMethod]:
     """`extend_schema`, with one error response per HTTP status that lists its codes."""
     codes_by_status = defaultdict(list)
     for code in [*errors, *COMMON_ERRORS]:
@@ -25,5 +32,6 @@ def document_operation(
     return extend_schema(
         operation_id=operation_id,
         responses=responses | error_responses,
-        **{"request": None, **options},
+        request=request,
+        **options,
     )

@@ -12,7 +12,7 @@ PAGE_SIZE = 20
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 # 17 digits of microseconds stay below the largest datetime.
-CURSOR_PATTERN = r"^[0-9]{1,17}_[0-9a-f]{32}$"
+CURSOR_PATTERN = "[0-9]{1,17}_[0-9a-f]{32}"
 
 
 @dataclass(frozen=True)

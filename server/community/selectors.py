@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from community.errors import CommunityError, ErrorCode
-from community.models import Identity, Post, PostStatus
+from community.models import Identity, Post, PostStatus, Reaction
 
 
 @dataclass(frozen=True)
@@ -14,13 +14,19 @@ class ViewerState:
     identity_id: UUID | None
     reaction_kinds_by_post: dict[UUID, list[str]]
 
+    def is_author(self, post: Post) -> bool:
+        return self.identity_id is not None and post.author_id == self.identity_id
+
+    def get_reaction_kinds(self, post: Post) -> list[str]:
+        return self.reaction_kinds_by_post.get(post.id, [])
+
 
 def get_visible_posts() -> QuerySet[Post]:
     return Post.objects.filter(status=PostStatus.VISIBLE)
 
 
 def get_feed_posts() -> QuerySet[Post]:
-    return get_visible_posts().filter(reply_to=None)
+    return Post.objects.filter(status=PostStatus.VISIBLE, reply_to=None)
 
 
 def get_post(posts: QuerySet[Post], post_id: UUID) -> Post:
@@ -34,7 +40,7 @@ def get_viewer_state(viewer: Identity | None, posts: list[Post]) -> ViewerState:
     if viewer is None:
         return ViewerState(None, {})
     kinds_by_post: dict[UUID, list[str]] = {}
-    reactions = viewer.reactions.filter(post_id__in=[post.id for post in posts])
+    reactions = Reaction.objects.filter(identity=viewer, post__in=[post.id for post in posts])
     for post_id, kind in sorted(reactions.values_list("post_id", "kind")):
         kinds_by_post.setdefault(post_id, []).append(kind)
     return ViewerState(viewer.id, kinds_by_post)

@@ -9,14 +9,10 @@ Receive = Callable[[], Awaitable[Message]]
 Send = Callable[[Message], Awaitable[None]]
 
 
-class BodyTooLargeError(Exception):
-    pass
-
-
 class BodyLimitMiddleware:
-    """ASGI middleware that responds 413 once a request body exceeds `max_bytes`.
+    """ASGI middleware that buffers a request body and responds 413 once it exceeds `max_bytes`.
 
-    Django's own limit applies only after it has spooled the complete body to disk.
+    Buffering in the event loop also keeps a slow upload from occupying an HTTP thread.
     """
 
     def __init__(self, application: Callable[..., Awaitable[None]], max_bytes: int) -> None:
@@ -24,20 +20,26 @@ class BodyLimitMiddleware:
         self.max_bytes = max_bytes
 
     async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
-        byte_count = 0
-
-        async def receive_within_limit() -> Message:
-            nonlocal byte_count
+        body = b""
+        has_more_body = True
+        while has_more_body:
             message = await receive()
-            byte_count += len(message.get("body", b""))
-            if byte_count > self.max_bytes:
-                raise BodyTooLargeError
-            return message
+            if message["type"] == "http.disconnect":
+                return
+            body += message.get("body", b"")
+            if len(body) > self.max_bytes:
+                await send_too_large_response(send)
+                return
+            has_more_body = message.get("more_body", False)
 
-        try:
-            await self.application(scope, receive_within_limit, send)
-        except BodyTooLargeError:
-            body = json.dumps(build_error_body(ErrorCode.BODY_TOO_LARGE)).encode()
-            headers = [(b"content-type", b"application/json")]
-            await send({"type": "http.response.start", "status": 413, "headers": headers})
-            await send({"type": "http.response.body", "body": body})
+        async def receive_buffered_body() -> Message:
+            return {"type": "http.request", "body": body}
+
+        await self.application(scope, receive_buffered_body, send)
+
+
+async def send_too_large_response(send: Send) -> None:
+    body = json.dumps(build_error_body(ErrorCode.BODY_TOO_LARGE)).encode()
+    headers = [(b"content-type", b"application/json")]
+    await send({"type": "http.response.start", "status": 413, "headers": headers})
+    await send({"type": "http.response.body", "body": body})

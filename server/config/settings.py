@@ -88,15 +88,13 @@ WHITENOISE_USE_FINDERS = True
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-# PostgreSQL. Under ASGI every request runs in a new thread, so connections come from a pool.
+# PostgreSQL. A worker has a fixed number of HTTP threads (config/asgi.py), and each thread keeps
+# one connection, which it checks before a request and reopens when it is broken.
 
+HTTP_THREAD_COUNT = read_integer("HTTP_THREAD_COUNT", "8")
 DATABASES = {"default": Env.db_url_config(read_url("DATABASE_URL", "postgres", "postgresql"))}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": read_integer("DATABASE_POOL_SIZE", "8"),
-    "timeout": 10,
-}
+DATABASES["default"].update(CONN_MAX_AGE=600, CONN_HEALTH_CHECKS=True)
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis holds nothing durable. Short timeouts keep requests working while it is unreachable.

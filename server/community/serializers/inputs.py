@@ -29,25 +29,30 @@ class NewPostSerializer(serializers.Serializer[None]):
     id = StrictUUIDField(
         required=False, help_text="Client-generated. A retry with the same id stores one post."
     )
-    body = StrictCharField(max_length=MAX_BODY_LENGTH, min_length=1)
+    body = StrictCharField(max_length=MAX_BODY_LENGTH, min_length=1, trim_whitespace=False)
     tag = serializers.ChoiceField(PostTag.choices, required=False, allow_null=True)
 
     def validate_body(self, body: str) -> str:
         if not normalize_text(body):
             raise serializers.ValidationError("body has no visible character.", code="blank")
-        return body
+        return body.strip()
+
+
+def build_cursor_field() -> serializers.RegexField:
+    return serializers.RegexField(
+        f"^({CURSOR_PATTERN})?$",
+        required=False,
+        allow_blank=True,
+        help_text="`next` of the previous page. Absent or empty for the first page.",
+    )
 
 
 class FeedQuerySerializer(serializers.Serializer[None]):
-    before = serializers.RegexField(
-        CURSOR_PATTERN, required=False, help_text="`next` of the previous page."
-    )
+    before = build_cursor_field()
 
 
 class RepliesQuerySerializer(serializers.Serializer[None]):
-    after = serializers.RegexField(
-        CURSOR_PATTERN, required=False, help_text="`next` of the previous page."
-    )
+    after = build_cursor_field()
 
 
 class ReactionPathSerializer(serializers.Serializer[None]):

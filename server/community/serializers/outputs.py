@@ -26,42 +26,49 @@ class ReactionCountsSerializer(serializers.Serializer[dict[str, int]]):
     strong = serializers.IntegerField()
 
 
-@extend_schema_field(serializers.ListField(child=serializers.ChoiceField(ReactionKind.choices)))
-class MyReactionsField(serializers.Field[Post, Any, list[str], Any]):
-    def to_representation(self, post: Post) -> list[str]:
-        viewer: ViewerState = self.context["viewer"]
-        return viewer.reaction_kinds_by_post.get(post.id, [])
-
-
-@extend_schema_field(bool)
-class IsMineField(serializers.Field[Post, Any, bool, Any]):
-    def to_representation(self, post: Post) -> bool:
-        viewer: ViewerState = self.context["viewer"]
-        return viewer.identity_id is not None and post.author_id == viewer.identity_id
-
-
 class PublicPostSerializer(serializers.Serializer[Post]):
     """The fields of a post that are the same for every viewer."""
 
     id = serializers.UUIDField()
     handle = serializers.CharField()
-    isAuthorDeleted = serializers.BooleanField(source="is_author_deleted")
+    isAuthorDeleted = serializers.BooleanField()
     body = serializers.CharField()
     tag = serializers.ChoiceField(PostTag.choices, allow_null=True)
-    createdAt = serializers.DateTimeField(source="created_at")
-    replyTo = serializers.UUIDField(source="reply_to_id", allow_null=True)
-    replyCount = serializers.IntegerField(source="reply_count", help_text="Visible replies.")
-    reactionCounts = ReactionCountsSerializer(source="reaction_counts")
-    reactionVersion = serializers.IntegerField(
-        source="reaction_version", help_text=REACTION_VERSION_HELP
-    )
+    createdAt = serializers.DateTimeField()
+    replyTo = serializers.UUIDField(allow_null=True)
+    replyCount = serializers.IntegerField(help_text="Visible replies.")
+    reactionCounts = ReactionCountsSerializer()
+    reactionVersion = serializers.IntegerField(help_text=REACTION_VERSION_HELP)
+
+    # DRF's field-by-field conversion took a quarter of a feed request's profile. The fields
+    # above define the schema, and test_openapi.py checks this dictionary against it.
+    def to_representation(self, post: Post) -> dict[str, Any]:
+        return {
+            "id": str(post.id),
+            "handle": post.handle,
+            "isAuthorDeleted": post.author_id is None,
+            "body": post.body,
+            "tag": post.tag,
+            "createdAt": post.created_at.isoformat(timespec="microseconds").replace("+00:00", "Z"),
+            "replyTo": str(post.reply_to_id) if post.reply_to_id else None,
+            "replyCount": post.reply_count,
+            "reactionCounts": post.reaction_counts,
+            "reactionVersion": post.reaction_version,
+        }
 
 
 class PostSerializer(PublicPostSerializer):
     """A post or reply, with the viewer's relation to it."""
 
-    isMine = IsMineField(source="*")
-    myReactions = MyReactionsField(source="*")
+    isMine = serializers.BooleanField()
+    myReactions = serializers.ListField(child=serializers.ChoiceField(ReactionKind.choices))
+
+    def to_representation(self, post: Post) -> dict[str, Any]:
+        viewer: ViewerState = self.context["viewer"]
+        return super().to_representation(post) | {
+            "isMine": viewer.is_author(post),
+            "myReactions": viewer.get_reaction_kinds(post),
+        }
 
 
 class PostPageSerializer(serializers.Serializer[Page]):
@@ -78,7 +85,12 @@ class PublicReactionStateSerializer(serializers.Serializer[Post]):
 
 
 class ReactionStateSerializer(PublicReactionStateSerializer):
-    myReactions = MyReactionsField(source="*")
+    myReactions = serializers.SerializerMethodField("get_my_reactions")
+
+    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(ReactionKind.choices)))
+    def get_my_reactions(self, post: Post) -> list[str]:
+        viewer: ViewerState = self.context["viewer"]
+        return viewer.get_reaction_kinds(post)
 
 
 class MuteSerializer(serializers.Serializer[Identity]):

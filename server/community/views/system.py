@@ -18,8 +18,8 @@ class HealthView(PublicView):
     @document_operation("getHealth", {200: HealthSerializer}, [])
     def get(self, request: Request) -> Response:
         """Check the database connection. Redis is not checked: the API works without it."""
-        # Taking a connection from the pool runs the pool's health check on it.
-        connection.ensure_connection()
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 
