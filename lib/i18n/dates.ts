@@ -29,3 +29,9 @@ export function formatMonth(date: string, today: string): string {
 export function formatTimeOfDay(hour: number, minute: number): string {
   return format(new Date(2000, 0, 1, hour, minute), 'h:mm aaa');
 }
+
+/** Formats a remaining time as '2:05', rounding up to whole seconds. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.ceil(remainingMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

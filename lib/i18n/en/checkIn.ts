@@ -1,1 +1,42 @@
-export const checkIn = {} as const;
+export const checkIn = {
+  title: 'Check-in',
+  replaces: 'You checked in on this day. Saving replaces it.',
+  required: 'Choose one.',
+  sleep: 'Sleep last night',
+  hours: 'hours',
+  summary: 'Slept {{sleepHours}} h · Hunger {{hunger}} · Fullness {{fullness}}',
+  ratingRange: '{{lowest}} to {{highest}}',
+  ratingOption: '{{label}} {{value}}, {{description}}',
+  mood: {
+    label: 'Mood',
+    level1: 'Very low',
+    level2: 'Low',
+    level3: 'Okay',
+    level4: 'Good',
+    level5: 'Very good',
+  },
+  hunger: {
+    label: 'Hunger',
+    level1: 'Hardly any',
+    level2: 'Mild',
+    level3: 'Moderate',
+    level4: 'Strong',
+    level5: 'Constant',
+  },
+  fullness: {
+    label: 'Fullness',
+    level1: 'Never full',
+    level2: 'Barely full',
+    level3: 'Satisfied',
+    level4: 'Full',
+    level5: 'Very full',
+  },
+  history: {
+    title: 'Check-ins',
+    add: 'Check in',
+    rowTitle: '{{date}} · {{mood}} mood',
+    emptyTitle: 'No check-ins yet',
+    emptyMessage:
+      'Mood, sleep, hunger and fullness, once a day. They show what goes with your louder days.',
+  },
+} as const;

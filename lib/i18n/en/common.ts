@@ -6,6 +6,7 @@ export const common = {
   saved: 'Saved',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss: {{title}}',
   back: 'Back',
   done: 'Done',
   continue: 'Continue',
@@ -54,7 +55,7 @@ export const common = {
   hungerType: { physical: 'Physical', emotional: 'Emotional', habit: 'Habit' },
   validation: {
     required: 'Enter a number.',
-    notANumber: 'Use digits only, like {{example}}.',
+    notANumber: 'Use digits and at most one decimal point.',
     outOfRange: 'Enter a value from {{min}} to {{max}}.',
     futureDate: 'Choose today or an earlier date.',
     futureTime: 'Choose a time that has already passed.',

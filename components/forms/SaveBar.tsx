@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+
+import type { FormWrite } from './useWrite';
+
+import { ErrorText } from '@/components/ui/Field';
+import { AppButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/layout';
+import { t } from '@/lib/i18n';
+
+type Props = {
+  formWrite: FormWrite;
+  onSave(): void;
+  /** Adds a Delete button, which closes the sheet once the returned promise resolves. */
+  onDelete?(): Promise<void>;
+};
+
+/** The footer of a form sheet. */
+export function SaveBar({ formWrite, onSave, onDelete }: Props) {
+  const deleteAndClose = async (): Promise<void> => {
+    if (onDelete && (await formWrite.runWrite(onDelete))) router.back();
+  };
+  return (
+    <>
+      <ErrorText message={formWrite.errorMessage} />
+      <Row align="stretch">
+        {onDelete && (
+          <AppButton
+            label={t('common.delete')}
+            variant="danger"
+            onPress={deleteAndClose}
+            style={{ flex: 1 }}
+          />
+        )}
+        <AppButton
+          label={t('common.save')}
+          isBusy={formWrite.isWriting}
+          onPress={onSave}
+          style={{ flex: 2 }}
+        />
+      </Row>
+    </>
+  );
+}

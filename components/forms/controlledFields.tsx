@@ -1,0 +1,46 @@
+import type { ComponentProps } from 'react';
+import { useController } from 'react-hook-form';
+
+import { DateField } from '@/components/ui/DateField';
+import { LabeledInput, type LabeledInputProps } from '@/components/ui/LabeledInput';
+import { getUnitSymbol, type Metric, type WeightUnit } from '@/lib/core/model/units';
+
+// These fields read the form from the nearest `FormProvider`.
+
+type Named = { name: string };
+
+export function FormInput({ name, ...props }: Named & LabeledInputProps) {
+  const { field, fieldState } = useController({ name });
+  return (
+    <LabeledInput
+      {...props}
+      value={field.value}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+type MeasurementProps = Named & LabeledInputProps & { metric: Metric; unit: WeightUnit };
+
+export function FormMeasurementInput({ metric, unit, ...props }: MeasurementProps) {
+  return <FormInput keyboardType="decimal-pad" suffix={getUnitSymbol(metric, unit)} {...props} />;
+}
+
+type DateProps = Named &
+  Pick<ComponentProps<typeof DateField>, 'label' | 'hint' | 'minimumDate'> & {
+    isOptional?: boolean;
+  };
+
+export function FormDateField({ name, isOptional, ...props }: DateProps) {
+  const { field, fieldState } = useController({ name });
+  return (
+    <DateField
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      onClear={isOptional ? () => field.onChange(null) : undefined}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+
+import { IconButton } from './buttons';
+import { Row } from './layout';
+
+import { useServices } from '@/lib/core/services/context';
+import { t } from '@/lib/i18n';
+import { usePalette } from '@/lib/theme/palette';
+import { radii } from '@/lib/theme/tokens';
+
+type Props = PropsWithChildren<{
+  label: string;
+  onStep(direction: -1 | 1): void;
+  canDecrease?: boolean;
+  canIncrease?: boolean;
+}>;
+
+/** Minus and plus buttons around `children`, which show the value. */
+export function Stepper({
+  label,
+  onStep,
+  canDecrease = true,
+  canIncrease = true,
+  children,
+}: Props) {
+  const { haptics } = useServices();
+  const style = { backgroundColor: usePalette().actionFill, borderRadius: radii.pill };
+  const applyStep = (direction: -1 | 1): void => {
+    haptics.playTick();
+    onStep(direction);
+  };
+  return (
+    <Row justify="space-between">
+      <IconButton
+        label={t('common.decrease', { label })}
+        icon="remove"
+        disabled={!canDecrease}
+        onPress={() => applyStep(-1)}
+        style={style}
+      />
+      {children}
+      <IconButton
+        label={t('common.increase', { label })}
+        icon="add"
+        disabled={!canIncrease}
+        onPress={() => applyStep(1)}
+        style={style}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,113 @@
+import { Stack } from 'expo-router';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, HintText } from './AppText';
+import { Column, Row } from './layout';
+
+import { usePalette } from '@/lib/theme/palette';
+import { sizes, spacing } from '@/lib/theme/tokens';
+
+type TitleProps = { title: string; subtitle?: string; trailing?: ReactNode };
+
+export function PageTitle({ title, subtitle, trailing }: TitleProps) {
+  return (
+    <Column>
+      <Row justify="space-between" style={styles.titleRow}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        {trailing}
+      </Row>
+      {subtitle ? <HintText>{subtitle}</HintText> : null}
+    </Column>
+  );
+}
+
+type PageProps = PropsWithChildren<
+  TitleProps & {
+    /** Stays below the scrolling content, within thumb reach. */
+    footer?: ReactNode;
+    /** False when `children` is a list that scrolls itself; give it `listContentStyle`. */
+    isScrollable?: boolean;
+    scrollRef?: Ref<ScrollView>;
+  }
+>;
+
+type FrameProps = PageProps & { topInset: number; bottomInset: number };
+
+export function PageFrame(props: FrameProps) {
+  const {
+    children,
+    footer,
+    isScrollable = true,
+    scrollRef,
+    topInset,
+    bottomInset,
+    ...title
+  } = props;
+  const backgroundColor = usePalette().canvas;
+  const paddingBottom = spacing.section + (footer ? 0 : bottomInset);
+  return (
+    <Column fill style={{ backgroundColor, paddingTop: topInset }}>
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.gutter, styles.content, { paddingBottom }]}
+        >
+          <PageTitle {...title} />
+          <Column gap="section" style={styles.sections}>
+            {children}
+          </Column>
+        </ScrollView>
+      ) : (
+        <Column fill gap="md">
+          <Column style={styles.gutter}>
+            <PageTitle {...title} />
+          </Column>
+          {children}
+        </Column>
+      )}
+      {footer ? (
+        <Column
+          gap="sm"
+          style={[styles.gutter, styles.footer, { paddingBottom: spacing.md + bottomInset }]}
+        >
+          {footer}
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+/** The frame of a tab's screen. The tab bar covers the bottom inset. */
+export function TabPage(props: PageProps) {
+  return <PageFrame {...props} topInset={useSafeAreaInsets().top + spacing.md} bottomInset={0} />;
+}
+
+/** The frame of a pushed screen, under the native header with its back button. */
+export function StackPage(props: PageProps) {
+  return (
+    <>
+      <Stack.Screen options={{ title: props.title }} />
+      <PageFrame {...props} topInset={0} bottomInset={useSafeAreaInsets().bottom} />
+    </>
+  );
+}
+
+/** The bottom padding clears the home indicator and a toast. */
+export const listContentStyle = { paddingHorizontal: spacing.gutter, paddingBottom: sizes.row };
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, flexGrow: 1 },
+  sections: { flexGrow: 1 },
+  titleRow: { minHeight: sizes.touchTarget },
+  title: { flexShrink: 1 },
+  footer: { paddingTop: spacing.sm },
+});

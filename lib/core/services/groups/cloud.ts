@@ -1,0 +1,5 @@
+export type CloudServices = object;
+
+export function createDeviceCloudServices(): CloudServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type CommunityServices = object;
+
+export function createDeviceCommunityServices(): CommunityServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type DocumentServices = object;
+
+export function createDeviceDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type HabitServices = object;
+
+export function createDeviceHabitServices(): HabitServices {
+  return {};
+}

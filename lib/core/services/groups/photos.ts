@@ -1,0 +1,5 @@
+export type PhotoServices = object;
+
+export function createDevicePhotoServices(): PhotoServices {
+  return {};
+}
