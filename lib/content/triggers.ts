@@ -2,7 +2,6 @@ import type { SourceId } from './sources';
 
 import type { CustomTrigger } from '@/lib/core/model/records';
 
-
 export type CounterMove = {
   title: string;
   instructions: string;

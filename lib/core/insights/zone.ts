@@ -4,7 +4,6 @@ import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
 import type { MeasurementSample } from '@/lib/core/model/records';
 import { findPartitionIndex } from '@/lib/core/model/sorted';
 
-
 export type Zone = 'green' | 'yellow' | 'red';
 /** `greenPct` 2 means 2% of `baseline`. */
 export type ZoneTarget = { baseline: number; greenPct: number; yellowPct: number };

@@ -12,7 +12,6 @@ import type { Goal } from '@/lib/core/model/records';
 import { findPartitionIndex } from '@/lib/core/model/sorted';
 import type { Metric } from '@/lib/core/model/units';
 
-
 /** A target that applies from `day` until the next one. */
 export type DatedTarget = ZoneTarget & { day: number };
 

@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { Circle } from 'react-native-progress';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { TextButton } from '@/components/ui/buttons';
+import { Column, Row } from '@/components/ui/layout';
+import { useNow } from '@/components/ui/useNow';
+import { useServices } from '@/lib/core/services/context';
+import { t } from '@/lib/i18n';
+import { formatCountdown } from '@/lib/i18n/dates';
+import { usePalette } from '@/lib/theme/palette';
+import { sizes } from '@/lib/theme/tokens';
+
+const REFRESH_INTERVAL_MS = 500;
+
+type Props = { durationMs: number; endsAt: number; onStop(): void };
+
+export function CounterMoveTimer({ durationMs, endsAt, onStop }: Props) {
+  const palette = usePalette();
+  const { haptics } = useServices();
+  const remainingMs = endsAt - useNow(REFRESH_INTERVAL_MS, endsAt);
+  const isFinished = remainingMs <= 0;
+
+  useEffect(() => {
+    if (isFinished) haptics.playSuccess();
+  }, [isFinished, haptics]);
+
+  if (isFinished) {
+    return (
+      <Row role="status">
+        <Icon name="checkmark-circle" />
+        <AppText variant="rowTitle">{t('foodNoise.counterMove.timerDone')}</AppText>
+      </Row>
+    );
+  }
+  return (
+    <Row gap="md">
+      <Circle
+        aria-hidden
+        animated={false}
+        size={sizes.touchTarget}
+        thickness={5}
+        borderWidth={0}
+        strokeCap="round"
+        progress={remainingMs / durationMs}
+        color={palette.action}
+        unfilledColor={palette.inputFill}
+      />
+      <Column fill>
+        <AppText role="timer" variant="title">
+          {formatCountdown(remainingMs)}
+        </AppText>
+      </Column>
+      <TextButton label={t('foodNoise.counterMove.stopTimer')} align="center" onPress={onStop} />
+    </Row>
+  );
+}

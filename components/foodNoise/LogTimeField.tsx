@@ -1,0 +1,36 @@
+import { useController } from 'react-hook-form';
+
+import { type LocalTime, toInstant, toLocalTime } from './useFoodNoiseForm';
+
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/layout';
+import { toLocalDate, toStartOfDay } from '@/lib/core/model/localDate';
+import { useServices } from '@/lib/core/services/context';
+import { useToday } from '@/lib/core/services/today';
+import { t } from '@/lib/i18n';
+
+export function LogTimeField() {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const { field, fieldState } = useController<{ time: LocalTime }, 'time'>({ name: 'time' });
+  const time = field.value;
+  return (
+    <Field error={fieldState.error?.message}>
+      <Row wrap>
+        <DatePicker
+          label={t('common.date')}
+          mode="date"
+          value={toStartOfDay(time.date)}
+          maximumDate={toStartOfDay(today)}
+          onChange={(instant) => field.onChange({ ...time, date: toLocalDate(instant) })}
+        />
+        <DatePicker
+          label={t('common.time')}
+          mode="time"
+          value={toInstant(time)}
+          onChange={(instant) => field.onChange({ ...toLocalTime(instant), date: time.date })}
+        />
+      </Row>
+    </Field>
+  );
+}

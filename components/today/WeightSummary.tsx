@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+
+import { HoldOffer } from './HoldOffer';
+
+import { ZoneArtwork } from '@/components/artwork/ZoneArtwork';
+import { HintText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeroFigure } from '@/components/ui/HeroFigure';
+import { Touchable } from '@/components/ui/Touchable';
+import { AppButton, TextButton } from '@/components/ui/buttons';
+import { Column } from '@/components/ui/layout';
+import { MetricChart } from '@/components/zone/MetricChart';
+import { describeValueSource, MetricHeadline } from '@/components/zone/MetricHeadline';
+import { useMetricStatus } from '@/components/zone/useMetricStatus';
+import {
+  isLosingTowardGoal,
+  type MetricStatus,
+  type ZoneStatus,
+} from '@/lib/core/insights/metricStatus';
+import { getZoneLimits } from '@/lib/core/insights/zone';
+import { formatDisplayValue, formatMeasurement, type WeightUnit } from '@/lib/core/model/units';
+import { useToday } from '@/lib/core/services/today';
+import { useCurrentGoal, useCurrentPhase, useProfile } from '@/lib/core/store/hooks';
+import { t } from '@/lib/i18n';
+
+const CHART_DAY_COUNT = 30;
+const CHART_HEIGHT = 132;
+
+type SummaryProps = { status: MetricStatus; zoneStatus: ZoneStatus };
+
+function isVisibleDifference(differenceKg: number, unit: WeightUnit): boolean {
+  return Number(formatDisplayValue('weight', Math.abs(differenceKg), unit)) > 0;
+}
+
+function describeGoalDistance(differenceKg: number, unit: WeightUnit): string {
+  if (!isVisibleDifference(differenceKg, unit)) return t('today.atGoal');
+  const difference = formatMeasurement('weight', Math.abs(differenceKg), unit);
+  return t(differenceKg > 0 ? 'today.aboveGoal' : 'today.belowGoal', { difference });
+}
+
+function describeZone({ direction, greenDayCount }: ZoneStatus): string {
+  if (direction === 'approaching' || direction === 'below')
+    return t(`track.directionNote.${direction}`);
+  return greenDayCount > 1 ? t('today.greenDays', { count: greenDayCount }) : '';
+}
+
+function ZoneHeadline({ status, zoneStatus }: SummaryProps) {
+  const { unit, startingWeightKg } = useProfile();
+  const weightKg = status.representativeValue;
+  const lossKg = (startingWeightKg ?? 0) - weightKg;
+  const showsLoss =
+    lossKg > 0 && isVisibleDifference(lossKg, unit) && zoneStatus.direction !== 'below';
+  const sentences = [
+    describeGoalDistance(weightKg - zoneStatus.target.baseline, unit),
+    describeZone(zoneStatus),
+    showsLoss && t('today.belowStart', { difference: formatMeasurement('weight', lossKg, unit) }),
+  ];
+  return (
+    <Column>
+      <MetricHeadline metric="weight" status={status} isZoneVisible />
+      <HintText>{sentences.filter(Boolean).join(' ')}</HintText>
+    </Column>
+  );
+}
+
+/** For the starting phase: the change so far leads, and the zone is secondary. */
+function ProgressHeadline({ status, zoneStatus }: SummaryProps) {
+  const { unit, startingWeightKg } = useProfile();
+  const weightKg = status.representativeValue;
+  const changeKg = weightKg - (startingWeightKg ?? status.series[0]?.value ?? weightKg);
+  const sign = changeKg < 0 ? '−' : '+';
+  const detail = t('today.startingDetail', {
+    source: describeValueSource(status, useToday()),
+    value: formatMeasurement('weight', weightKg, unit),
+    goalDistance: describeGoalDistance(weightKg - zoneStatus.target.baseline, unit),
+  });
+  return (
+    <Column>
+      <HintText>{t('today.sinceStart')}</HintText>
+      <HeroFigure
+        value={
+          (isVisibleDifference(changeKg, unit) ? sign : '') +
+          formatDisplayValue('weight', Math.abs(changeKg), unit)
+        }
+        unit={unit}
+      />
+      <HintText>{`${detail} ${describeZone(zoneStatus)}`.trim()}</HintText>
+    </Column>
+  );
+}
+
+function FirstWeightPrompt() {
+  const { unit } = useProfile();
+  const goal = useCurrentGoal();
+  const { greenMin, greenMax } = getZoneLimits({ ...goal, baseline: goal.weightKg });
+  const range = {
+    min: formatDisplayValue('weight', greenMin, unit),
+    max: formatMeasurement('weight', greenMax, unit),
+  };
+  return (
+    <EmptyState
+      artwork={<ZoneArtwork />}
+      title={t('today.empty.title')}
+      message={t('today.empty.message', range)}
+    >
+      <AppButton
+        label={t('today.empty.action')}
+        variant="tonal"
+        onPress={() => router.navigate('/weigh-in')}
+      />
+    </EmptyState>
+  );
+}
+
+export function WeightSummary() {
+  const status = useMetricStatus('weight');
+  const { phase } = useCurrentPhase();
+  if (!status?.zoneStatus) return <FirstWeightPrompt />;
+  const { zoneStatus } = status;
+  const isLosingToGoal = isLosingTowardGoal(phase, zoneStatus);
+  const Headline = isLosingToGoal ? ProgressHeadline : ZoneHeadline;
+  return (
+    <Column gap="md">
+      <Headline status={status} zoneStatus={zoneStatus} />
+      <Touchable accessibilityHint={t('today.openTrack')} onPress={() => router.navigate('/track')}>
+        <MetricChart
+          metric="weight"
+          status={status}
+          dayCount={CHART_DAY_COUNT}
+          height={CHART_HEIGHT}
+        />
+      </Touchable>
+      {zoneStatus.zone !== 'green' && !isLosingToGoal && (
+        <TextButton label={t('today.seePlan')} onPress={() => router.navigate('/plan')} />
+      )}
+      {zoneStatus.isLevelAboveRange && <HoldOffer weightKg={status.representativeValue} />}
+    </Column>
+  );
+}
