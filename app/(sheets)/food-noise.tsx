@@ -1,0 +1,1 @@
+export { FoodNoiseSheet as default } from '@/components/foodNoise/FoodNoiseSheet';

@@ -1,0 +1,1 @@
+export { MedicationSheet as default } from '@/components/me/MedicationSheet';

@@ -1,0 +1,1 @@
+export { PhaseSheet as default } from '@/components/me/PhaseSheet';

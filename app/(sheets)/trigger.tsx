@@ -1,0 +1,1 @@
+export { TriggerSheet as default } from '@/components/foodNoise/TriggerSheet';

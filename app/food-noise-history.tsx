@@ -1,0 +1,1 @@
+export { FoodNoiseHistoryScreen as default } from '@/components/foodNoise/FoodNoiseHistoryScreen';

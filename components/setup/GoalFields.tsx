@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { FormMeasurementInput } from '@/components/forms/controlledFields';
+import { createMeasurementSchema } from '@/components/forms/fieldSchemas';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { WEIGHT_UNITS, type WeightUnit } from '@/lib/core/model/units';
+import { t } from '@/lib/i18n';
+
+const UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({
+  value,
+  label: t(`onboarding.goal.unitName.${value}`),
+}));
+
+type StoredWeights = { goalWeightKg?: number; startingWeightKg?: number | null };
+
+export function createGoalSchema(unit: WeightUnit, stored: StoredWeights = {}) {
+  return z.object({
+    goalWeight: createMeasurementSchema('weight', unit, stored.goalWeightKg).pipe(
+      z.number(t('common.validation.required')),
+    ),
+    startingWeight: createMeasurementSchema('weight', unit, stored.startingWeightKg),
+    greenPct: z.number(),
+    yellowPct: z.number(),
+  });
+}
+
+export function UnitPicker({
+  value,
+  onChange,
+}: {
+  value: WeightUnit;
+  onChange(unit: WeightUnit): void;
+}) {
+  return (
+    <SegmentedControl
+      label={t('onboarding.goal.unit')}
+      options={UNIT_OPTIONS}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+export function GoalFields({ unit }: { unit: WeightUnit }) {
+  return (
+    <>
+      <FormMeasurementInput
+        name="goalWeight"
+        metric="weight"
+        unit={unit}
+        label={t('onboarding.goal.goalWeight')}
+      />
+      <FormMeasurementInput
+        name="startingWeight"
+        metric="weight"
+        unit={unit}
+        label={t('onboarding.goal.startingWeight')}
+        hint={t('onboarding.goal.startingWeightHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormDateField } from '@/components/forms/controlledFields';
+import { createPastDateSchema } from '@/components/forms/fieldSchemas';
+import { ChoiceChip } from '@/components/ui/ChoiceChip';
+import { Column, Row } from '@/components/ui/layout';
+import { SwitchRow } from '@/components/ui/rows';
+import type { LocalDate } from '@/lib/core/model/localDate';
+import { type Medication, MEDICATIONS } from '@/lib/core/model/records';
+import { t } from '@/lib/i18n';
+
+function isMedication(medication: Medication | null): boolean {
+  return medication !== null && medication !== 'none';
+}
+
+/** Clears the values of hidden fields, so that nothing is stored that the user cannot see. */
+export function createMedicationSchema(today: LocalDate) {
+  const optionalDate = createPastDateSchema(today).nullable();
+  return z
+    .object({
+      medication: z.enum(MEDICATIONS).nullable(),
+      isTakingMedication: z.boolean().nullable(),
+      treatmentStartDate: optionalDate,
+      treatmentEndDate: optionalDate,
+    })
+    .transform((values) => {
+      if (!isMedication(values.medication)) {
+        const isTakingMedication = values.medication === 'none' ? false : null;
+        return { ...values, isTakingMedication, treatmentStartDate: null, treatmentEndDate: null };
+      }
+      const isTakingMedication = values.isTakingMedication ?? false;
+      return {
+        ...values,
+        isTakingMedication,
+        treatmentEndDate: isTakingMedication ? null : values.treatmentEndDate,
+      };
+    })
+    .refine(
+      ({ treatmentStartDate: start, treatmentEndDate: end }) => !start || !end || start <= end,
+      {
+        path: ['treatmentEndDate'],
+        error: t('onboarding.medication.endBeforeStart'),
+      },
+    );
+}
+
+export function MedicationFields() {
+  const { field } = useController({ name: 'medication' });
+  const { field: isTakingField } = useController({ name: 'isTakingMedication' });
+  return (
+    <>
+      <Row wrap role="radiogroup" aria-label={t('me.medication')}>
+        {MEDICATIONS.map((medication) => (
+          <ChoiceChip
+            key={medication}
+            role="radio"
+            label={t(`common.medication.${medication}`)}
+            isSelected={field.value === medication}
+            onPress={() => field.onChange(field.value === medication ? null : medication)}
+          />
+        ))}
+      </Row>
+      {isMedication(field.value) && (
+        <Column gap="sm">
+          <SwitchRow
+            title={t('onboarding.medication.isTaking')}
+            value={isTakingField.value ?? false}
+            onChange={isTakingField.onChange}
+          />
+          <FormDateField
+            name="treatmentStartDate"
+            label={t('onboarding.medication.startDate')}
+            isOptional
+          />
+          {!isTakingField.value && (
+            <FormDateField
+              name="treatmentEndDate"
+              label={t('onboarding.medication.endDate')}
+              isOptional
+            />
+          )}
+        </Column>
+      )}
+    </>
+  );
+}

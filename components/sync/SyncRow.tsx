@@ -1,0 +1,3 @@
+export function SyncRow() {
+  return null;
+}
