@@ -20,7 +20,8 @@ const untranspiledPackages = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test compiles the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,

@@ -1,8 +1,3 @@
-import { set } from 'date-fns';
-
-import { SeededRandom } from './random';
-import type { DemoScenario } from './scenarios';
-
 import { CONSENT_VERSION } from '@/lib/core/model/consent';
 import { type LocalDate, shiftDate, toStartOfDay } from '@/lib/core/model/localDate';
 import {
@@ -14,7 +9,10 @@ import {
 } from '@/lib/core/model/records';
 import type { Metric } from '@/lib/core/model/units';
 import type { RecordStore } from '@/lib/core/store/recordStore';
+import { set } from 'date-fns';
 
+import { SeededRandom } from './random';
+import type { DemoScenario } from './scenarios';
 
 export type RecordDrafts = { [Name in CollectionName]?: RecordDraft<Name>[] };
 

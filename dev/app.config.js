@@ -1,0 +1,9 @@
+const appConfig = require('../app.config');
+
+module.exports = {
+  ...appConfig,
+  platforms: ['ios', 'web'],
+  web: { output: 'single' },
+  // Plugins edit the native project, which is built from the root configuration.
+  plugins: [],
+};

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/lib/core/services/crashReporter';
+
+export const consoleCrashReporter: CrashReporter = {
+  reportError: (code) => console.warn(`Handled error: ${code}`),
+};

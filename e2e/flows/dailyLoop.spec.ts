@@ -1,0 +1,61 @@
+import { acceptTerms, logWeight, tapIntensity } from '../support/dailyLoop';
+import { expect, getButton, openPreview, test } from '../support/fixtures';
+
+test('a new user onboards, logs weights and food noise, and finds them after a reload', async ({
+  page,
+}) => {
+  await openPreview(page, '/');
+  await acceptTerms(page);
+  await page.getByRole('radio', { name: /Recently stopped/ }).click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('radio', { name: 'Semaglutide' }).click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('textbox', { name: 'Goal weight' }).fill('70');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start').click();
+
+  await logWeight(page, '71,0', '9 Jan 2027');
+  await expect(page.getByText('Green · in range')).toBeVisible();
+  await logWeight(page, '72.5');
+  await getButton(page, 'Food noise').click();
+  await tapIntensity(page, 6);
+  await page.getByRole('radio', { name: 'Habit' }).click();
+  await page.getByRole('checkbox', { name: 'Boredom' }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Play a visual puzzle for 3 minutes')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Yellow · above')).toBeVisible();
+  await expect(page.getByText('1 log today, 6 of 10')).toBeVisible();
+  await page.getByRole('tab', { name: 'Track' }).click();
+  await expect(page.getByRole('button', { name: /Yesterday.*71.0 kg/ })).toBeVisible();
+});
+
+test('food noise takes four taps from Today', async ({ page }) => {
+  await openPreview(page, '/', { demo: 'empty' });
+  await getButton(page, 'Food noise').click();
+  await tapIntensity(page, 4);
+  await page.getByRole('radio', { name: 'Emotional' }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('1 log today, 4 of 10')).toBeVisible();
+});
+
+test('touching the chart reads out the nearest reading', async ({ page }) => {
+  await openPreview(page, '/track', { demo: 'stable' });
+  const chart = page.getByRole('img', { name: /Weight chart/ });
+  await chart.click({ position: { x: 12, y: 100 } });
+  await expect(chart).toContainText(/12 Oct 2026 · \d+\.\d kg · average/);
+});
+
+test('dragging a sheet down closes it', async ({ page }) => {
+  await openPreview(page, '/', { demo: 'stable' });
+  await getButton(page, 'Check-in').click();
+  const title = page.getByRole('heading', { name: 'Check-in' });
+  await title.click();
+  const { x, y } = await title.boundingBox();
+  await page.mouse.move(x + 160, y - 14);
+  await page.mouse.down();
+  await page.mouse.move(x + 160, y + 500, { steps: 12 });
+  await page.mouse.up();
+  await expect(title).toBeHidden();
+});
