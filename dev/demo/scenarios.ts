@@ -67,6 +67,28 @@ export const DEMO_SCENARIOS = {
   },
   /** Level in the yellow zone for months. */
   plateau: { ...maintaining, getTrendKg: () => 72.2 },
+  /** Level, then up for ten days: a `possible` alert. */
+  upLately: { ...stable, getTrendKg: (daysAgo) => 70.2 + Math.max(0, 10 - daysAgo) * 0.11 },
+  /** A rise that reversed in the last two weeks: a `settling` alert. */
+  settling: {
+    ...stable,
+    getTrendKg: (daysAgo) => 70.2 + Math.max(0, 1.8 - Math.abs(daysAgo - 12) * 0.06),
+  },
+  /** Regaining quickly in weight and waist, with fewer diary days lately. */
+  fastRegain: {
+    ...regaining,
+    getTrendKg: (daysAgo) => 70.2 + Math.max(0, 56 - daysAgo) * 0.07,
+    isDiaryDay: (daysAgo) => daysAgo > 14 || daysAgo % 3 === 1,
+  },
+  belowRange: { ...stable, getTrendKg: (daysAgo) => 67.8 + daysAgo * 0.02 },
+  /** One diary day: too few logs for the cravings insight. */
+  fewLogs: {
+    ...stable,
+    dayCount: 12,
+    phaseDayCount: 12,
+    isWeighInDay: () => false,
+    isDiaryDay: (daysAgo) => daysAgo === 9,
+  },
   oneMonth: { ...maintaining, dayCount: 30, phaseDayCount: 30 },
   oneYear: { ...maintaining, dayCount: 365, phaseDayCount: 300 },
   tenYears: {

@@ -8,8 +8,10 @@ import {
   type HungerType,
 } from '@/lib/core/model/records';
 
-export const SHORT_SLEEP_HOURS = 7;
-export const MIN_SLEEP_GROUP_DAYS = 5;
+const SHORT_SLEEP_HOURS = 7;
+const MIN_SLEEP_GROUP_DAYS = 5;
+/** A smaller difference in mean intensity reads as the same. */
+const MIN_SLEEP_DIFFERENCE = 0.5;
 
 export type HungerTypeCount = { hungerType: HungerType; logCount: number };
 
@@ -22,7 +24,12 @@ export type TriggerRecord = {
 };
 
 type SleepGroup = { meanIntensity: number; dayCount: number };
-export type SleepAssociation = { afterShortSleep: SleepGroup; afterOtherSleep: SleepGroup };
+export type SleepAssociation = {
+  afterShortSleep: SleepGroup;
+  afterOtherSleep: SleepGroup;
+  /** How food noise after short nights compares. */
+  finding: 'louder' | 'quieter' | 'same';
+};
 
 export function countHungerTypes(logs: readonly FoodNoiseLog[]): HungerTypeCount[] {
   return HUNGER_TYPES.map((hungerType) => ({
@@ -78,5 +85,9 @@ export function calculateSleepAssociation(
   const otherNights = checkIns.filter(({ sleepHours }) => sleepHours >= SHORT_SLEEP_HOURS);
   const afterShortSleep = summarizeSleepGroup(logs, shortNights);
   const afterOtherSleep = summarizeSleepGroup(logs, otherNights);
-  return afterShortSleep && afterOtherSleep && { afterShortSleep, afterOtherSleep };
+  if (!afterShortSleep || !afterOtherSleep) return null;
+  const difference = afterShortSleep.meanIntensity - afterOtherSleep.meanIntensity;
+  const direction = difference > 0 ? 'louder' : 'quieter';
+  const finding = Math.abs(difference) < MIN_SLEEP_DIFFERENCE ? 'same' : direction;
+  return { afterShortSleep, afterOtherSleep, finding };
 }

@@ -32,6 +32,8 @@ const ALL_PERIOD_DAYS = [...SHORT_PERIOD_DAYS, 84, HISTORY_DAYS];
 const MIN_LINE_SPAN_DAYS = 14;
 /** The end of a fitted line varies more than a mean does, so its rise must exceed this many margins. */
 const LINE_MARGIN_MULTIPLE = 2.5;
+/** The shortest line that reaches this fraction of the clearest one gives the rate and period. */
+const REPORTED_LINE_FRACTION = 0.75;
 
 const SLOPE_WINDOW_DAYS = 21;
 const MIN_SLOPE_DAYS = 5;
@@ -144,10 +146,11 @@ export function detectSustainedRise(
   const isAboveBaseline = baselineRatio !== null && baselineRatio > 1;
   // When the baseline shows no rise, a long line would only repeat a rise that has ended.
   const periods = isAboveBaseline || baselineRatio === null ? ALL_PERIOD_DAYS : SHORT_PERIOD_DAYS;
-  const [clearestLine] = periods
-    .flatMap((days) => fitLine(sliceSeries(readings, latestDay - days, latestDay), variation) ?? [])
-    .sort((first, second) => second.marginRatio - first.marginRatio);
-  const minRatio = isAboveBaseline ? EPSILON : LINE_MARGIN_MULTIPLE;
-  if (!clearestLine || clearestLine.marginRatio <= minRatio) return null;
-  return { trendPerWeek: clearestLine.trendPerWeek, weekCount: clearestLine.weekCount };
+  const lines = periods.flatMap(
+    (dayCount) => fitLine(sliceSeries(readings, latestDay - dayCount, latestDay), variation) ?? [],
+  );
+  const maxRatio = Math.max(...lines.map(({ marginRatio }) => marginRatio));
+  if (maxRatio <= (isAboveBaseline ? EPSILON : LINE_MARGIN_MULTIPLE)) return null;
+  const line = lines.find(({ marginRatio }) => marginRatio >= REPORTED_LINE_FRACTION * maxRatio);
+  return line ? { trendPerWeek: line.trendPerWeek, weekCount: line.weekCount } : null;
 }

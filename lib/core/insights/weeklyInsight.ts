@@ -34,10 +34,11 @@ export type WeeklyInsight = {
   summary: WeekSummary | null;
 };
 
-/** Returns the Monday of every finished week since the first log, newest first. */
+/** Returns the Monday of each finished week since the first log, newest first, up to `maxCount`. */
 export function listPastWeekStarts(
   { foodNoiseLogs, checkIns, measurements }: Collections,
   today: LocalDate,
+  maxCount = Infinity,
 ): LocalDate[] {
   const [firstDate] = [foodNoiseLogs[0], checkIns[0], measurements[0]]
     .flatMap((record) => record?.date ?? [])
@@ -46,6 +47,7 @@ export function listPastWeekStarts(
   const firstMonday = toDayNumber(getWeekStart(firstDate));
   const weekStarts: LocalDate[] = [];
   for (let day = toDayNumber(getWeekStart(today)) - 7; day >= firstMonday; day -= 7) {
+    if (weekStarts.length === maxCount) break;
     weekStarts.push(fromDayNumber(day));
   }
   return weekStarts;

@@ -90,6 +90,7 @@ describe('the sleep association', () => {
     expect(calculateSleepAssociation(logs, checkIns)).toEqual({
       afterShortSleep: { meanIntensity: 7, dayCount: 5 },
       afterOtherSleep: { meanIntensity: 4, dayCount: 5 },
+      finding: 'louder',
     });
   });
 
