@@ -6,7 +6,7 @@ from django.core.wsgi import get_wsgi_application
 from django.urls import path, re_path
 
 from community.consumers import EventConsumer
-from config.body_limit import BodyLimitMiddleware
+from config.request_guard import RequestGuardMiddleware
 
 # Every view is synchronous. Django's ASGI handler would start a thread per request, without a
 # bound, and switch threads around each middleware; a fixed pool does neither.
@@ -22,7 +22,7 @@ websocket_application = URLRouter(
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(http_application, settings.MAX_REQUEST_BODY_BYTES),
+        "http": RequestGuardMiddleware(http_application, settings.MAX_REQUEST_BODY_BYTES),
         "websocket": websocket_application,
     }
 )

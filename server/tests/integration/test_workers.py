@@ -71,6 +71,19 @@ def test_oversized_body_is_refused_before_it_is_complete(deployment):
         assert client.recv(1024).startswith(b"HTTP/1.1 413")
 
 
+def test_unparsable_content_type_gets_415(deployment):
+    headers = {"Content-Type": "application/json; name*=unknown-encoding''%41"}
+    response = deployment.send_request("POST", "/posts", create_token(), headers=headers, data="{}")
+    assert get_error(response) == (415, "unsupported_media_type")
+
+
+def test_header_with_underscores_does_not_change_the_client_address(deployment):
+    for index in range(21):
+        headers = {"X-Forwarded-For": "192.0.2.88", "X_Forwarded_For": f"198.51.100.{index}"}
+        response = deployment.send_request("POST", "/community/identity", headers=headers)
+    assert get_error(response) == (429, "identity_rate_limited")
+
+
 def test_requests_succeed_after_database_connections_drop(deployment):
     deployment.send_request("GET", "/posts")
     with connection.cursor() as cursor:

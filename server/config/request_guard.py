@@ -1,0 +1,62 @@
+import json
+from collections.abc import Awaitable, Callable
+from typing import Any
+
+from django.utils.http import parse_header_parameters
+
+from community.errors import HTTP_STATUS_BY_CODE, ErrorCode, build_error_body
+
+Message = dict[str, Any]
+Receive = Callable[[], Awaitable[Message]]
+Send = Callable[[Message], Awaitable[None]]
+
+
+class RequestGuardMiddleware:
+    """ASGI middleware for the checks that must run before Django builds a request.
+
+    It buffers the body, up to `max_body_bytes`, so a slow upload occupies no HTTP thread.
+    """
+
+    def __init__(self, application: Callable[..., Awaitable[None]], max_body_bytes: int) -> None:
+        self.application = application
+        self.max_body_bytes = max_body_bytes
+
+    async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
+        # WSGI would merge a client's X_Forwarded_For into the proxy's X-Forwarded-For.
+        headers = [(name, value) for name, value in scope["headers"] if b"_" not in name]
+        if not is_content_type_parsable(headers):
+            await send_error(send, ErrorCode.UNSUPPORTED_MEDIA_TYPE)
+            return
+
+        body = b""
+        has_more_body = True
+        while has_more_body:
+            message = await receive()
+            if message["type"] == "http.disconnect":
+                return
+            body += message.get("body", b"")
+            if len(body) > self.max_body_bytes:
+                await send_error(send, ErrorCode.BODY_TOO_LARGE)
+                return
+            has_more_body = message.get("more_body", False)
+
+        async def receive_buffered_body() -> Message:
+            return {"type": "http.request", "body": body}
+
+        await self.application(scope | {"headers": headers}, receive_buffered_body, send)
+
+
+def is_content_type_parsable(headers: list[tuple[bytes, bytes]]) -> bool:
+    """Django parses Content-Type outside its error handling, so a failure there is a 500."""
+    content_type = b",".join(value for name, value in headers if name == b"content-type")
+    try:
+        parse_header_parameters(content_type.decode("latin-1"))
+    except ValueError:
+        return False
+    return True
+
+
+async def send_error(send: Send, code: ErrorCode) -> None:
+    status, headers = HTTP_STATUS_BY_CODE[code], [(b"content-type", b"application/json")]
+    await send({"type": "http.response.start", "status": status, "headers": headers})
+    await send({"type": "http.response.body", "body": json.dumps(build_error_body(code)).encode()})
