@@ -1,7 +1,7 @@
+import type { StandInOptions } from '@/dev/standIns/options';
+import { createStandInPhotoFiles } from '@/dev/standIns/photoFiles';
 import type { PhotoServices } from '@/lib/core/services/groups/photos';
 
-import type { StandInOptions } from '@/dev/standIns/options';
-
-export function createPhotoStandIns(_options: StandInOptions): PhotoServices {
-  return {};
+export function createPhotoStandIns({ storage }: StandInOptions): PhotoServices {
+  return { photoFiles: createStandInPhotoFiles(storage, new Set()) };
 }

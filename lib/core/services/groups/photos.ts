@@ -1,5 +1,7 @@
-export type PhotoServices = object;
+import { createDevicePhotoFiles, type PhotoFiles } from '@/lib/core/services/photoFiles';
+
+export type PhotoServices = { photoFiles: PhotoFiles };
 
 export function createDevicePhotoServices(): PhotoServices {
-  return {};
+  return { photoFiles: createDevicePhotoFiles() };
 }
