@@ -1,0 +1,1 @@
+export { CravingsScreen as default } from '@/components/insights/CravingsScreen';

@@ -1,0 +1,1 @@
+export { WeeklyInsightsScreen as default } from '@/components/insights/WeeklyInsightsScreen';

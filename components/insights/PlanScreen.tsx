@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { formatFigure } from './formatFigure';
+
+import { CounterMoveCard } from '@/components/foodNoise/CounterMoveCard';
+import { AppText, HintText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/buttons';
+import { StackPage } from '@/components/ui/pages';
+import { ListRow } from '@/components/ui/rows';
+import {
+  buildWeeklyPlan,
+  type FactorChange,
+  PLAN_FACTORS,
+  type PlanFactor,
+} from '@/lib/core/insights/plan';
+import { useToday } from '@/lib/core/services/today';
+import { useCollections, useCurrentPhase } from '@/lib/core/store/hooks';
+import { t } from '@/lib/i18n';
+
+const FACTOR_ICONS: Record<PlanFactor, IconName> = {
+  foodNoise: 'pulse-outline',
+  sleep: 'moon-outline',
+  activity: 'walk-outline',
+};
+
+const DIRECTION_ICONS: Record<FactorChange['direction'], IconName> = {
+  up: 'arrow-up',
+  down: 'arrow-down',
+  steady: 'reorder-two-outline',
+};
+
+function ChangeRow({ factor, change }: { factor: PlanFactor; change: FactorChange | null }) {
+  const formatValue = (value: number) =>
+    formatFigure(factor === 'activity' ? Math.round(value) : value);
+  const detail =
+    change &&
+    t(`insights.plan.${factor}.detail`, {
+      recent: formatValue(change.recent),
+      previous: formatValue(change.previous),
+    });
+  return (
+    <ListRow
+      icon={FACTOR_ICONS[factor]}
+      title={t(`insights.plan.${factor}.${change?.direction ?? 'unknown'}`)}
+      subtitle={detail ?? t('insights.plan.tooFewLogs')}
+      trailing={change && <Icon name={DIRECTION_ICONS[change.direction]} color="secondaryText" />}
+    />
+  );
+}
+
+export function PlanScreen() {
+  const collections = useCollections();
+  const { phase } = useCurrentPhase();
+  const today = useToday();
+  const { changes, actions, isBelowRange } = useMemo(
+    () => buildWeeklyPlan(collections, phase, today),
+    [collections, phase, today],
+  );
+  const defaultReason = t(`insights.plan.${isBelowRange ? 'belowRangeReason' : 'defaultReason'}`);
+  return (
+    <StackPage title={t('insights.plan.title')}>
+      <Section title={t('insights.plan.changesTitle')}>
+        {Object.values(changes).some(Boolean) ? (
+          <>
+            <HintText>{t('insights.plan.changesPeriod')}</HintText>
+            {PLAN_FACTORS.map((factor) => (
+              <ChangeRow key={factor} factor={factor} change={changes[factor]} />
+            ))}
+          </>
+        ) : (
+          <HintText>{t('insights.plan.noChanges')}</HintText>
+        )}
+      </Section>
+      <Section
+        title={t('insights.plan.actionsTitle')}
+        trailing={<HintText>{t('insights.plan.actionsHint')}</HintText>}
+        gap="md"
+      >
+        {actions.map(({ move, factor }) => (
+          <CounterMoveCard
+            key={move.title}
+            caption={factor ? t(`insights.plan.${factor}.reason`) : defaultReason}
+            move={move}
+          />
+        ))}
+      </Section>
+      <Section title={t('insights.plan.prescriberTitle')} gap="sm">
+        <AppText>
+          {t(`insights.plan.${isBelowRange ? 'prescriberBelowRange' : 'prescriber'}`)}
+        </AppText>
+        <HintText>{t('common.disclaimer')}</HintText>
+        <TextButton
+          label={t('insights.alert.seeMethod')}
+          onPress={() => router.navigate('/method')}
+        />
+      </Section>
+    </StackPage>
+  );
+}

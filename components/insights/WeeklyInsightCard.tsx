@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+
+import { formatFigure } from './formatFigure';
+
+import { AppText, HintText } from '@/components/ui/AppText';
+import { Column, Row, Surface } from '@/components/ui/layout';
+import { findTrigger } from '@/lib/content/triggers';
+import { calculateWeeklyInsight, type WeekSummary } from '@/lib/core/insights/weeklyInsight';
+import { type LocalDate, shiftDate } from '@/lib/core/model/localDate';
+import { useToday } from '@/lib/core/services/today';
+import { useCollections, useRecords } from '@/lib/core/store/hooks';
+import { t } from '@/lib/i18n';
+import { formatShortDate } from '@/lib/i18n/dates';
+
+function describeChange({ meanIntensity, previousMeanIntensity }: WeekSummary): string | null {
+  if (meanIntensity === null || previousMeanIntensity === null) return null;
+  // The difference of the rounded means, so that it agrees with the figures on two cards.
+  const change = Number(formatFigure(meanIntensity)) - Number(formatFigure(previousMeanIntensity));
+  if (change === 0) return t('insights.weekly.change.same');
+  const difference = formatFigure(Math.abs(change));
+  return t(`insights.weekly.change.${change > 0 ? 'louder' : 'quieter'}`, { difference });
+}
+
+function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <Column accessible>
+      <AppText variant="heading">{value}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+function Summary({ summary }: { summary: WeekSummary }) {
+  const { meanIntensity, greenDayCount, meanSleepHours, dominantHungerType, topTriggerId } =
+    summary;
+  const customTriggers = useRecords('customTriggers');
+  const topTrigger = topTriggerId === null ? undefined : findTrigger(topTriggerId, customTriggers);
+  const sentences = [
+    describeChange(summary),
+    dominantHungerType && t(`insights.weekly.hungerType.${dominantHungerType}`),
+    topTrigger && t('insights.weekly.topTrigger', { label: topTrigger.label }),
+    meanIntensity === null && meanSleepHours === null && t('insights.weekly.noFigures'),
+  ].filter(Boolean);
+  return (
+    <>
+      <Row gap="section" align="flex-start" wrap>
+        {meanIntensity !== null && (
+          <Figure label={t('insights.weekly.foodNoise')} value={meanIntensity.toFixed(1)} />
+        )}
+        {greenDayCount !== null && (
+          <Figure
+            label={t('insights.weekly.greenDays')}
+            value={t('insights.weekly.greenDayCount', { count: greenDayCount })}
+          />
+        )}
+        {meanSleepHours !== null && (
+          <Figure
+            label={t('insights.weekly.sleep')}
+            value={t('insights.hours', { value: formatFigure(meanSleepHours) })}
+          />
+        )}
+      </Row>
+      {sentences.length > 0 && <AppText variant="subtitle">{sentences.join(' ')}</AppText>}
+    </>
+  );
+}
+
+export function WeeklyInsightCard({ weekStart }: { weekStart: LocalDate }) {
+  const collections = useCollections();
+  const today = useToday();
+  const { summary, loggedDayCount } = useMemo(
+    () => calculateWeeklyInsight(collections, weekStart),
+    [collections, weekStart],
+  );
+  return (
+    <Surface>
+      <AppText role="heading" variant="label" color="secondaryText">
+        {t('insights.weekly.range', {
+          start: formatShortDate(weekStart, today),
+          end: formatShortDate(shiftDate(weekStart, 6), today),
+        })}
+      </AppText>
+      {summary ? (
+        <Summary summary={summary} />
+      ) : (
+        <Column>
+          <AppText variant="rowTitle">{t('insights.weekly.notEnoughData')}</AppText>
+          <HintText>{t('insights.weekly.loggedDays', { count: loggedDayCount })}</HintText>
+        </Column>
+      )}
+    </Surface>
+  );
+}
