@@ -6,7 +6,7 @@ import { useCallback, useEffect } from 'react';
 import { FailureScreen } from './FailureScreen';
 import { RootStack } from './RootStack';
 
-import { CommunityProvider } from '@/components/community/CommunityProvider';
+import { CommunityRoot } from '@/components/community/CommunityRoot';
 import { HabitEffects } from '@/components/habits/HabitEffects';
 import { ConsentUpdateScreen } from '@/components/onboarding/ConsentUpdateScreen';
 import { OnboardingFlow } from '@/components/onboarding/OnboardingFlow';
@@ -53,7 +53,7 @@ export function RootScreen() {
   return (
     <ToastProvider>
       <StatusBar style="auto" />
-      <CommunityProvider>
+      <CommunityRoot>
         <SyncProvider>
           {isOnboarded ? (
             <OnboardedApp />
@@ -63,7 +63,7 @@ export function RootScreen() {
             </RestoreGate>
           )}
         </SyncProvider>
-      </CommunityProvider>
+      </CommunityRoot>
     </ToastProvider>
   );
 }

@@ -1,5 +1,0 @@
-import type { PropsWithChildren } from 'react';
-
-export function CommunityProvider({ children }: PropsWithChildren) {
-  return children;
-}
