@@ -6,14 +6,13 @@ import {
   renderSection,
   REPORT_SECTIONS,
   type ReportSection,
+  WEIGHT_SECTIONS,
 } from './reportSections';
 import { formatDateRange, listSummaryFacts, listSummaryFigures } from './reportSummary';
 
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
-
-const WEIGHT_SECTIONS: readonly ReportSection[] = ['weightChart', 'zoneDays'];
 
 // The bands differ in lightness and are labelled, so they can be told apart in greyscale.
 const STYLES = markup`<style>

@@ -19,6 +19,7 @@ export const REPORT_SECTIONS = [
   'activity',
 ] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
+export const WEIGHT_SECTIONS: readonly ReportSection[] = ['weightChart', 'zoneDays'];
 
 export function renderFigures(figures: readonly SummaryFigure[]): Markup {
   const cells = figures.map(
