@@ -1,3 +1,17 @@
+import { router } from 'expo-router';
+
+import { useSubscriptionStatusText } from './entitlementState';
+
+import { ListRow } from '@/components/ui/rows';
+import { t } from '@/lib/i18n';
+
 export function SubscriptionRow() {
-  return null;
+  return (
+    <ListRow
+      icon="sparkles-outline"
+      title={t('premium.title')}
+      subtitle={useSubscriptionStatusText()}
+      onPress={() => router.push('/paywall')}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { findTrigger } from '@/lib/content/triggers';
 import { sumMinutes } from '@/lib/core/insights/activity';
 import { listConfirmedEpisodes } from '@/lib/core/insights/alerts';
 import { calculateMeanIntensity } from '@/lib/core/insights/cravings';
+import { countHungerTypes, rankTriggers } from '@/lib/core/insights/foodNoiseSummary';
 import { type DailySeries, getMetricSeries, sliceSeries } from '@/lib/core/insights/series';
 import { calculateMean, calculateWeeklySlope } from '@/lib/core/insights/statistics';
 import { getZoneValue, type Zone } from '@/lib/core/insights/zone';
@@ -12,7 +13,6 @@ import {
   type CheckIn,
   type Collections,
   type FoodNoiseLog,
-  HUNGER_TYPES,
   type Profile,
 } from '@/lib/core/model/records';
 import { findEffectiveEntry, sliceByDate } from '@/lib/core/model/sorted';
@@ -62,16 +62,11 @@ function summarizeOtherMetrics({ measurements }: Collections, firstDay: number, 
 }
 
 function listTopTriggers(logs: readonly FoodNoiseLog[], { customTriggers }: Collections) {
-  const counts = new Map<string, number>();
-  for (const id of logs.flatMap(({ triggerIds }) => triggerIds)) {
-    counts.set(id, (counts.get(id) ?? 0) + 1);
-  }
-  return [...counts]
-    .flatMap(([id, logCount]) => {
-      const trigger = findTrigger(id, customTriggers);
+  return rankTriggers(logs)
+    .flatMap(({ triggerId, logCount }) => {
+      const trigger = findTrigger(triggerId, customTriggers);
       return trigger ? { label: trigger.label, logCount } : [];
     })
-    .sort((first, second) => second.logCount - first.logCount)
     .slice(0, TOP_TRIGGER_COUNT);
 }
 
@@ -90,10 +85,7 @@ function summarizeFoodNoise(collections: Collections, { startDate, endDate }: Da
     meanIntensity,
     halves:
       isComparable && firstHalf !== null && secondHalf !== null ? { firstHalf, secondHalf } : null,
-    hungerTypes: HUNGER_TYPES.map((type) => ({
-      type,
-      logCount: logs.filter(({ hungerType }) => hungerType === type).length,
-    })),
+    hungerTypes: countHungerTypes(logs),
     topTriggers: listTopTriggers(logs, collections),
   };
 }

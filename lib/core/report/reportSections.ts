@@ -107,7 +107,8 @@ function renderFoodNoise({ foodNoise }: ReportData): Markup {
     },
   ];
   const typeShares = hungerTypes.map(
-    (entry) => `${t(`common.hungerType.${entry.type}`)} ${formatShare(entry.logCount, logCount)}`,
+    (entry) =>
+      `${t(`common.hungerType.${entry.hungerType}`)} ${formatShare(entry.logCount, logCount)}`,
   );
   const triggerLines = topTriggers.map(({ label, logCount: count }) =>
     t('report.foodNoise.trigger', { label, count }),

@@ -11,7 +11,8 @@ export const transfer = {
     choose: 'Choose a CSV file',
     pastImports: 'Your imports',
     appsTitle: 'From another app',
-    appsHelp: 'Look for Export in its settings and save the file to Files. If you get a zip, tap it there to unpack it.',
+    appsHelp:
+      'Look for Export in its settings and save the file to Files. If you get a zip, tap it there to unpack it.',
     apps: 'Reads CSV files from Shotsy, Withings, Renpho, Eufy, Fitbit, Garmin, Zepp, MyFitnessPal, Cronometer, Happy Scale, Libra and openScale.',
     sheetTitle: 'From a spreadsheet',
     sheetHelp: 'Give the columns headings like these, then export it as CSV.',
@@ -51,7 +52,8 @@ export const transfer = {
     duplicatesHelp: 'A measurement with the same day and value is not added twice.',
     conflict: {
       title: 'Is everyone in this file you?',
-      message: 'Some weights on the same day differ by more than 10%. If you share a scale, remove the other rows in a spreadsheet app first.',
+      message:
+        'Some weights on the same day differ by more than 10%. If you share a scale, remove the other rows in a spreadsheet app first.',
     },
     save_one: 'Import {{count}} measurement',
     save_other: 'Import {{count, number}} measurements',
@@ -65,7 +67,8 @@ export const transfer = {
   done: {
     title_one: '{{count}} measurement added',
     title_other: '{{count, number}} measurements added',
-    message: 'Your charts and zones now include this history. You can undo the import here at any time.',
+    message:
+      'Your charts and zones now include this history. You can undo the import here at any time.',
     seeTrack: 'See my history',
     undo: 'Undo import',
   },
@@ -91,7 +94,8 @@ export const transfer = {
     entryCount_zero: 'Nothing logged yet',
     entryCount_one: '{{count}} entry',
     entryCount_other: '{{count, number}} entries',
-    contents: '“Export everything” makes one file that also has your profile, goals, phases, triggers and badges. Photos and their notes stay locked in the app.',
+    contents:
+      '“Export everything” makes one file that also has your profile, goals, phases, triggers and badges. Photos and their notes stay locked in the app.',
     privacy: 'The file is not encrypted, and it goes only where you send it.',
   },
   rejected: {

@@ -1,5 +1,7 @@
-export type DocumentServices = object;
+import { deviceDocuments, type Documents } from '@/lib/core/services/documents';
+
+export type DocumentServices = { documents: Documents };
 
 export function createDeviceDocumentServices(): DocumentServices {
-  return {};
+  return { documents: deviceDocuments };
 }
