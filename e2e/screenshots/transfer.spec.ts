@@ -38,24 +38,24 @@ test('paywall, nothing to restore', async ({ page, capture }) => {
   await capture('paywall-nothing-to-restore');
 });
 
-  test('paywall, failed purchase', async ({ page, capture }) => {
-    await openPreview(page, '/paywall', { demo: 'empty', billing: 'fail' });
-    await page.getByRole('button', { name: /^Subscribe/ }).click();
-    await capture('paywall-failed');
-  });
+test('paywall, failed purchase', async ({ page, capture }) => {
+  await openPreview(page, '/paywall', { demo: 'empty', billing: 'fail' });
+  await page.getByRole('button', { name: /^Subscribe/ }).click();
+  await capture('paywall-failed');
+});
 
-  test('report, failed', async ({ page, capture }) => {
-    await openPreview(page, '/report', { demo: 'empty', premium: 'true', share: 'fail' });
-    await getButton(page, 'Create PDF').click();
-    await capture('report-empty-failed');
-  });
+test('report, failed', async ({ page, capture }) => {
+  await openPreview(page, '/report', { demo: 'empty', premium: 'true', share: 'fail' });
+  await getButton(page, 'Create PDF').click();
+  await capture('report-empty-failed');
+});
 
-  test('import, failed save', async ({ page, capture }) => {
-    await openPreview(page, '/import', { demo: 'empty', storageFailure: 'write' });
-    await chooseFile(page, 'weight.csv', 'Date,Weight (kg)\n2026-12-01,71\n2026-12-01,55');
-    await page.getByRole('button', { name: /^Import/ }).click();
-    await capture('import-failed');
-  });
+test('import, failed save', async ({ page, capture }) => {
+  await openPreview(page, '/import', { demo: 'empty', storageFailure: 'write' });
+  await chooseFile(page, 'weight.csv', 'Date,Weight (kg)\n2026-12-01,71\n2026-12-01,55');
+  await page.getByRole('button', { name: /^Import/ }).click();
+  await capture('import-failed');
+});
 
 test('report, free', async ({ page, capture }) => {
   await openPreview(page, '/report', { demo: 'regaining' });

@@ -43,14 +43,14 @@ test('a cleared section is left out', async () => {
 test('a custom range sets the period', async () => {
   await renderReport();
   await pressControl('Custom', 'radio');
-  await typeText('To', '2026-12-01');
+  await typeText('To', '1 Dec 2026');
   expect(screen.getByText('13 Oct 2026 to 1 Dec 2026')).toBeOnTheScreen();
 });
 
 test('an end date before the start date moves the start date', async () => {
   await renderReport();
   await pressControl('Custom', 'radio');
-  await typeText('To', '2026-10-01');
+  await typeText('To', '1 Oct 2026');
   expect(screen.getByText('1 Oct 2026')).toBeOnTheScreen();
 });
 
