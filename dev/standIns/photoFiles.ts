@@ -1,10 +1,18 @@
+import type { StandInOptions } from './options';
+
 import type { PhotoFiles } from '@/lib/core/services/photoFiles';
-import type { KeyValueStorage } from '@/lib/core/services/storage';
 
 const KEY_PREFIX = 'preview/photoFiles/';
 
-/** Keeps each photo in `storage` as a data URI. A file's URI is its storage key. */
-export function createStandInPhotoFiles(storage: KeyValueStorage, cachedUris: Set<string>) {
+/**
+ * Keeps each photo in `storage` as a data URI; a file's URI is its storage key. `cachedUris` stands
+ * for the cache that the camera and the picker write to.
+ */
+export function createStandInPhotoFiles(
+  { storage, controls }: StandInOptions,
+  cachedUris: Set<string>,
+) {
+  const scenario = controls.get('photoFiles');
   const listeners = new Set<() => void>();
   const notifyListeners = () => listeners.forEach((listener) => listener());
   const getUri = (localFileName: string) => KEY_PREFIX + localFileName;
@@ -15,8 +23,12 @@ export function createStandInPhotoFiles(storage: KeyValueStorage, cachedUris: Se
     getUri,
     hasFile: async (localFileName) => (await storage.getItem(getUri(localFileName))) !== null,
     listFileNames: async () => (await listKeys()).map((key) => key.slice(KEY_PREFIX.length)),
-    loadImageUri: (localFileName) => storage.getItem(getUri(localFileName)),
+    async loadImageUri(localFileName) {
+      if (scenario === 'unreadable') throw new Error('Injected image failure');
+      return scenario === 'missing' ? null : storage.getItem(getUri(localFileName));
+    },
     async importImage(sourceUri, localFileName) {
+      if (scenario === 'full') throw new Error('Injected import failure');
       await storage.setItem(getUri(localFileName), sourceUri);
       notifyListeners();
     },

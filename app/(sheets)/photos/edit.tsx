@@ -1,0 +1,1 @@
+export { PhotoEditSheet as default } from '@/components/photos/PhotoEditSheet';

@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { PhotoImage } from './PhotoImage';
+
+import { Column } from '@/components/ui/layout';
+import type { ProgressPhoto } from '@/lib/core/model/records';
+
+const MAX_ZOOM_SCALE = 4;
+
+type Props = {
+  photos: readonly ProgressPhoto[];
+  index: number;
+  onSelect(photo: ProgressPhoto): void;
+};
+
+/** One photo per page; swipe to change it and pinch to zoom. Remount it when the order changes. */
+export function PhotoPager({ photos, index, onSelect }: Props) {
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  const [initialIndex] = useState(index);
+  const listRef = useRef<FlatList<ProgressPhoto>>(null);
+  const scrolledIndex = useRef(index);
+
+  useEffect(() => {
+    if (scrolledIndex.current === index) return;
+    scrolledIndex.current = index;
+    listRef.current?.scrollToIndex({ index, animated: false });
+  }, [index]);
+
+  const selectOffset = (offset: number): void => {
+    const pageIndex = Math.round(offset / width);
+    const photo = photos[pageIndex];
+    if (!photo || pageIndex === scrolledIndex.current) return;
+    scrolledIndex.current = pageIndex;
+    onSelect(photo);
+  };
+
+  return (
+    <Column fill onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <FlatList
+        ref={listRef}
+        testID="photo-pager"
+        tabIndex={0}
+        data={photos}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        initialScrollIndex={initialIndex}
+        // A decoded photo takes about 12 MB, so only the neighbouring pages are mounted.
+        initialNumToRender={1}
+        windowSize={3}
+        getItemLayout={(_data, page) => ({ length: width, offset: width * page, index: page })}
+        onScroll={({ nativeEvent }) => selectOffset(nativeEvent.contentOffset.x)}
+        style={StyleSheet.absoluteFill}
+        renderItem={({ item }) => (
+          <ScrollView
+            maximumZoomScale={MAX_ZOOM_SCALE}
+            alwaysBounceVertical={false}
+            showsHorizontalScrollIndicator={false}
+            showsVerticalScrollIndicator={false}
+            style={{ width, height }}
+          >
+            <PhotoImage
+              photo={item}
+              size="full"
+              resizeMode="contain"
+              detail="message"
+              style={{ width, height }}
+            />
+          </ScrollView>
+        )}
+      />
+    </Column>
+  );
+}
