@@ -45,7 +45,7 @@ function CameraAccess({ onCapture }: { onCapture(uri: string): void }) {
           message={t(`photos.camera.${status}Message`)}
         >
           {status === 'denied' ? (
-            <AppButton label={t('common.openSettings')} onPress={Linking.openSettings} />
+            <AppButton label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
           ) : (
             <AppButton label={t('common.retry')} onPress={() => setStatus('asking')} />
           )}

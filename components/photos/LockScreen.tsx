@@ -35,7 +35,9 @@ export function LockScreen({ status, isSheet, onUnlock }: Props) {
         {canRetry && (
           <AppButton label={t('photos.lock.unlock')} icon="lock-open-outline" onPress={onUnlock} />
         )}
-        {!isSetUp && <AppButton label={t('common.openSettings')} onPress={Linking.openSettings} />}
+        {!isSetUp && (
+          <AppButton label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
+        )}
         {isSheet && <AppButton label={t('common.close')} variant="tonal" onPress={router.back} />}
       </Column>
     </Column>
