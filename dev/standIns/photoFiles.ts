@@ -1,6 +1,7 @@
+import type { PhotoFiles } from '@/lib/core/services/photoFiles';
+
 import type { StandInOptions } from './options';
 
-import type { PhotoFiles } from '@/lib/core/services/photoFiles';
 
 const KEY_PREFIX = 'preview/photoFiles/';
 

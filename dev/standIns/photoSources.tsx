@@ -1,3 +1,5 @@
+import type { PhotoCamera, ViewfinderProps } from '@/lib/core/services/camera';
+import type { PhotoLibrary } from '@/lib/core/services/photoLibrary';
 import { format, subDays } from 'date-fns';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -5,8 +7,6 @@ import { Image, StyleSheet } from 'react-native';
 import type { StandInOptions } from './options';
 import { drawSamplePicture } from './samplePicture';
 
-import type { PhotoCamera, ViewfinderProps } from '@/lib/core/services/camera';
-import type { PhotoLibrary } from '@/lib/core/services/photoLibrary';
 
 const SAMPLE_INTERVAL_DAYS = 28;
 const CAMERA_PICTURE_URI = drawSamplePicture(0, 101);

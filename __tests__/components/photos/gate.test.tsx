@@ -1,6 +1,7 @@
+import { readdirSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { readdirSync } from 'node:fs';
 
 import {
   countMountedImages,

@@ -1,8 +1,9 @@
+import type { PhotoServices } from '@/lib/core/services/groups/photos';
+
 import { createStandInBiometricLock } from '@/dev/standIns/biometricLock';
 import type { StandInOptions } from '@/dev/standIns/options';
 import { createStandInPhotoFiles } from '@/dev/standIns/photoFiles';
 import { createStandInCamera, createStandInLibrary } from '@/dev/standIns/photoSources';
-import type { PhotoServices } from '@/lib/core/services/groups/photos';
 
 export function createPhotoStandIns(options: StandInOptions): PhotoServices {
   const cachedUris = new Set<string>();
