@@ -1,3 +1,41 @@
+import { router } from 'expo-router';
+
+import { WeeklyMinutes } from './WeeklyMinutes';
+
+import { Section } from '@/components/ui/Section';
+import { AppButton, TextButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/layout';
+import { t } from '@/lib/i18n';
+
 export function ActivitySection() {
-  return null;
+  return (
+    <Section
+      title={t('workouts.week.title')}
+      gap="md"
+      trailing={
+        <TextButton
+          label={t('workouts.history.open')}
+          onPress={() => router.navigate('/activity')}
+        />
+      }
+    >
+      <WeeklyMinutes />
+      <Row align="stretch">
+        <AppButton
+          label={t('workouts.entry.logWalk')}
+          icon="walk-outline"
+          variant="tonal"
+          onPress={() => router.navigate('/activity-entry')}
+          style={{ flex: 1 }}
+        />
+        <AppButton
+          label={t('workouts.library.title')}
+          icon="body-outline"
+          variant="tonal"
+          onPress={() => router.navigate('/workouts')}
+          style={{ flex: 1 }}
+        />
+      </Row>
+    </Section>
+  );
 }

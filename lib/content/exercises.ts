@@ -4,11 +4,14 @@ export type Exercise = {
   cue: string;
   steps: readonly string[];
   easierVariant: string;
+  /** What the exercise needs besides room to stand. */
+  requirement?: 'chair' | 'wall' | 'floor';
 };
 
 export const EXERCISES = {
   seatedMarch: {
     name: 'Seated march',
+    requirement: 'chair',
     cue: 'Sit tall and lift one knee at a time.',
     steps: [
       'Sit near the front of a sturdy chair and hold its sides.',
@@ -19,6 +22,7 @@ export const EXERCISES = {
   },
   seatedLegExtension: {
     name: 'Seated leg extension',
+    requirement: 'chair',
     cue: 'Straighten one leg, pause, then change.',
     steps: [
       'Sit tall with your feet flat and hold the sides of the chair.',
@@ -29,6 +33,7 @@ export const EXERCISES = {
   },
   seatedPress: {
     name: 'Seated overhead press',
+    requirement: 'chair',
     cue: 'Press up as you breathe out.',
     steps: [
       'Sit tall with your hands beside your shoulders.',
@@ -39,6 +44,7 @@ export const EXERCISES = {
   },
   sitToStand: {
     name: 'Sit to stand',
+    requirement: 'chair',
     cue: 'Lean forward, stand tall, sit down slowly.',
     steps: [
       'Set a sturdy chair against a wall and sit near its front, feet hip-width apart.',
@@ -49,6 +55,7 @@ export const EXERCISES = {
   },
   heelRaise: {
     name: 'Heel raise',
+    requirement: 'chair',
     cue: 'Rise onto the balls of your feet, lower slowly.',
     steps: [
       'Stand behind a sturdy chair and rest your hands on its back.',
@@ -59,6 +66,7 @@ export const EXERCISES = {
   },
   sideLegLift: {
     name: 'Side leg lift',
+    requirement: 'chair',
     cue: 'Stay upright, toes pointing forward.',
     steps: [
       'Stand behind a sturdy chair and hold its back.',
@@ -69,6 +77,7 @@ export const EXERCISES = {
   },
   backLegLift: {
     name: 'Back leg lift',
+    requirement: 'chair',
     cue: 'Lift from the hip without arching your back.',
     steps: [
       'Stand behind a sturdy chair and hold its back.',
@@ -79,6 +88,7 @@ export const EXERCISES = {
   },
   wallPushUp: {
     name: 'Wall push-up',
+    requirement: 'wall',
     cue: 'Keep one line from head to heels.',
     steps: [
       'Stand a long step from a wall and put your hands on it at chest height.',
@@ -169,6 +179,7 @@ export const EXERCISES = {
   },
   gluteBridge: {
     name: 'Bridge',
+    requirement: 'floor',
     cue: 'Press through your heels and lift your hips.',
     steps: [
       'Lie on your back with your knees bent and your feet flat.',
@@ -179,6 +190,7 @@ export const EXERCISES = {
   },
   deadBug: {
     name: 'Dead bug',
+    requirement: 'floor',
     cue: 'Keep your lower back close to the floor.',
     steps: [
       'Lie on your back with your arms up and your knees above your hips.',
@@ -189,6 +201,7 @@ export const EXERCISES = {
   },
   birdDog: {
     name: 'Bird dog',
+    requirement: 'floor',
     cue: 'Reach long and keep your hips level.',
     steps: [
       'Kneel with your hands under your shoulders and your knees under your hips.',
@@ -199,6 +212,7 @@ export const EXERCISES = {
   },
   kneePushUp: {
     name: 'Knee push-up',
+    requirement: 'floor',
     cue: 'Keep one line from head to knees.',
     steps: [
       'Kneel and walk your hands forward until they are under your shoulders.',
@@ -209,6 +223,7 @@ export const EXERCISES = {
   },
   plank: {
     name: 'Forearm plank',
+    requirement: 'floor',
     cue: 'Hold, and keep breathing. Rest when you need to.',
     steps: [
       'Rest on your forearms and knees, elbows under your shoulders.',
@@ -219,6 +234,7 @@ export const EXERCISES = {
   },
   catCow: {
     name: 'Cat and cow',
+    requirement: 'floor',
     cue: 'Round and lengthen your back with your breath.',
     steps: [
       'Kneel with your hands under your shoulders and your knees under your hips.',
@@ -230,3 +246,7 @@ export const EXERCISES = {
 } satisfies Record<string, Exercise>;
 
 export type ExerciseId = keyof typeof EXERCISES;
+
+export function isExerciseId(text: string | undefined): text is ExerciseId {
+  return Object.keys(EXERCISES).some((exerciseId) => exerciseId === text);
+}

@@ -1,4 +1,4 @@
-import type { ExerciseId } from './exercises';
+import { type Exercise, type ExerciseId, EXERCISES } from './exercises';
 
 export const WORKOUT_LEVELS = ['chair', 'gentle', 'moderate'] as const;
 export type WorkoutLevel = (typeof WORKOUT_LEVELS)[number];
@@ -171,7 +171,7 @@ export const WORKOUTS: readonly Workout[] = [
   },
 ];
 
-export function findWorkout(workoutId: string | null): Workout | undefined {
+export function findWorkout(workoutId: string | null | undefined): Workout | undefined {
   return WORKOUTS.find(({ id }) => id === workoutId);
 }
 
@@ -179,4 +179,12 @@ export function findWorkout(workoutId: string | null): Workout | undefined {
 export function listExerciseSequence(workout: Workout): ExerciseId[] {
   const rounds = Array.from({ length: workout.roundCount }, () => workout.circuit);
   return [...workout.warmUp, ...rounds.flat(), ...workout.coolDown];
+}
+
+export function listRequirements(workout: Workout): NonNullable<Exercise['requirement']>[] {
+  const requirements = listExerciseSequence(workout).flatMap((exerciseId) => {
+    const exercise: Exercise = EXERCISES[exerciseId];
+    return exercise.requirement ?? [];
+  });
+  return [...new Set(requirements)];
 }

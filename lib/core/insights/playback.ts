@@ -24,10 +24,14 @@ export type PlaybackInterval = {
   remainingMs: number;
 };
 
+export function getRestSeconds(workSeconds: number): number {
+  return EXERCISE_DURATION_MS / 1000 - workSeconds;
+}
+
 export function startPlayback(exerciseCount: number, workSeconds: number, now: number): Playback {
   return {
     durationMs: exerciseCount * EXERCISE_DURATION_MS,
-    restMs: EXERCISE_DURATION_MS - workSeconds * 1000,
+    restMs: getRestSeconds(workSeconds) * 1000,
     positionMs: 0,
     playedMs: 0,
     resumedAt: now,

@@ -1,0 +1,1 @@
+export { ActivitySheet as default } from '@/components/activity/ActivitySheet';

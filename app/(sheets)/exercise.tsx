@@ -1,0 +1,1 @@
+export { ExerciseSheet as default } from '@/components/workouts/ExerciseSheet';

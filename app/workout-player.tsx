@@ -1,0 +1,1 @@
+export { WorkoutPlayerScreen as default } from '@/components/workouts/WorkoutPlayerScreen';

@@ -1,0 +1,1 @@
+export { WorkoutLibraryScreen as default } from '@/components/workouts/WorkoutLibraryScreen';

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { ExercisePoster } from './ExercisePoster';
+import { useIsWorkoutLocked } from './workoutAccess';
+
+import { AppText, HintText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { Touchable } from '@/components/ui/Touchable';
+import { Column, Row } from '@/components/ui/layout';
+import { StackPage } from '@/components/ui/pages';
+import {
+  listExerciseSequence,
+  type Workout,
+  WORKOUT_LEVELS,
+  WORKOUTS,
+} from '@/lib/content/workouts';
+import { t } from '@/lib/i18n';
+import { sizes, spacing } from '@/lib/theme/tokens';
+
+function WorkoutTile({ workout }: { workout: Workout }) {
+  const isLocked = useIsWorkoutLocked(workout);
+  const details: string[] = [
+    t('workouts.minutes', { count: listExerciseSequence(workout).length }),
+  ];
+  if (isLocked) details.push(t('workouts.library.premium'));
+  return (
+    <Touchable
+      onPress={() => router.navigate({ pathname: '/workout', params: { id: workout.id } })}
+      style={styles.tile}
+    >
+      <ExercisePoster exerciseId={workout.coverExerciseId} />
+      <Column>
+        <AppText variant="rowTitle">{workout.title}</AppText>
+        <Row gap="xs" wrap>
+          <HintText>{details.join(' · ')}</HintText>
+          {isLocked && (
+            <Icon name="lock-closed-outline" color="secondaryText" size={sizes.smallIcon} />
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function WorkoutLibraryScreen() {
+  return (
+    <StackPage title={t('workouts.library.title')} subtitle={t('workouts.library.subtitle')}>
+      {WORKOUT_LEVELS.map((level) => (
+        <Section key={level} title={t(`workouts.level.${level}`)} gap="md">
+          <Row wrap gap="none" align="flex-start" justify="space-between" style={styles.grid}>
+            {WORKOUTS.filter((workout) => workout.level === level).map((workout) => (
+              <WorkoutTile key={workout.id} workout={workout} />
+            ))}
+          </Row>
+        </Section>
+      ))}
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.lg },
+  tile: { width: '48%', gap: spacing.sm },
+});

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ExercisePoster } from './ExercisePoster';
+
+import { WeeklyMinutes } from '@/components/activity/WeeklyMinutes';
+import { useFormWrite } from '@/components/forms/useWrite';
+import { AppText } from '@/components/ui/AppText';
+import { ErrorText } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
+import { AppButton } from '@/components/ui/buttons';
+import { Column } from '@/components/ui/layout';
+import { PageFrame } from '@/components/ui/pages';
+import type { Workout } from '@/lib/content/workouts';
+import type { LocalDate } from '@/lib/core/model/localDate';
+import { MAX_ACTIVITY_MINUTES } from '@/lib/core/model/records';
+import { useServices } from '@/lib/core/services/context';
+import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
+import { t } from '@/lib/i18n';
+import { spacing } from '@/lib/theme/tokens';
+
+const ARTWORK_SIZE = 200;
+
+type Props = { workout: Workout; date: LocalDate; minutes: number; isComplete: boolean };
+
+function describeLog(minutes: number, isLogged: boolean): string {
+  if (minutes === 0) return t('workouts.summary.tooShort');
+  return t(isLogged ? 'workouts.summary.logged' : 'workouts.summary.notLogged', { count: minutes });
+}
+
+/** Logs the workout when it appears. After a failed write it offers a retry. */
+export function WorkoutSummary({ workout, date, minutes, isComplete }: Props) {
+  const insets = useSafeAreaInsets();
+  const store = useRecordStore();
+  const { createId, haptics } = useServices();
+  const { runWrite, isWriting, errorMessage } = useFormWrite();
+  const [id] = useState(() => createId());
+  const isLogged = useRecords('activities').some((activity) => activity.id === id);
+
+  const logWorkout = () =>
+    runWrite(() =>
+      store.saveRecord('activities', {
+        id,
+        date,
+        type: 'workout',
+        workoutId: workout.id,
+        minutes: Math.min(minutes, MAX_ACTIVITY_MINUTES),
+        steps: null,
+      }),
+    );
+  const finishWorkout = useEffectEvent(() => {
+    haptics.playSuccess();
+    if (minutes > 0) void logWorkout();
+  });
+  useEffect(() => finishWorkout(), []);
+
+  const footer = errorMessage ? (
+    <>
+      <ErrorText message={errorMessage} />
+      <AppButton label={t('common.retry')} onPress={logWorkout} />
+      <AppButton label={t('workouts.player.discard')} variant="danger" onPress={router.back} />
+    </>
+  ) : (
+    <AppButton
+      label={t('common.done')}
+      isBusy={isWriting}
+      onPress={() => router.dismissTo('/habits')}
+    />
+  );
+
+  return (
+    <PageFrame
+      title={t(isComplete ? 'workouts.summary.completed' : 'workouts.summary.endedEarly')}
+      subtitle={workout.title}
+      topInset={insets.top + spacing.md}
+      bottomInset={insets.bottom}
+      footer={footer}
+    >
+      <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <ExercisePoster
+          exerciseId={isComplete && minutes > 0 ? 'stepJack' : workout.coverExerciseId}
+          size={ARTWORK_SIZE}
+        />
+        <AppText role="status" variant="heading" align="center">
+          {describeLog(minutes, isLogged)}
+        </AppText>
+      </Column>
+      <Section title={t('workouts.week.title')} gap="md">
+        <WeeklyMinutes />
+      </Section>
+    </PageFrame>
+  );
+}

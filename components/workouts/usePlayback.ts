@@ -1,0 +1,43 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { listExerciseSequence, WORK_SECONDS_BY_LEVEL, type Workout } from '@/lib/content/workouts';
+import {
+  advancePlayback,
+  getCurrentInterval,
+  type Playback,
+  startPlayback,
+} from '@/lib/core/insights/playback';
+import { useServices } from '@/lib/core/services/context';
+
+const REFRESH_INTERVAL_MS = 200;
+
+export type PlaybackCommand = (playback: Playback, now: number) => Playback;
+
+/** Starts `workout` and advances its playback with the clock while it runs. */
+export function usePlayback(workout: Workout) {
+  const { clock } = useServices();
+  const [playback, setPlayback] = useState(() =>
+    startPlayback(
+      listExerciseSequence(workout).length,
+      WORK_SECONDS_BY_LEVEL[workout.level],
+      clock.now(),
+    ),
+  );
+  const runCommand = useCallback(
+    (command: PlaybackCommand): void => {
+      const now = clock.now();
+      setPlayback((current) => command(current, now));
+    },
+    [clock],
+  );
+  const interval = getCurrentInterval(playback);
+  const isRunning = interval !== null && playback.resumedAt !== null;
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(() => runCommand(advancePlayback), REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning, runCommand]);
+
+  return { playback, interval, runCommand };
+}

@@ -1,0 +1,11 @@
+import { getButton, openPreview } from './fixtures';
+
+/** Starts the five-minute routine from the Habits tab, with a clock that `page.clock` can move. */
+export async function startChairWorkout(page, controls = {}) {
+  await page.clock.install();
+  await openPreview(page, '/habits', { demo: 'empty', ...controls });
+  await getButton(page, 'Workouts').click();
+  await page.getByRole('button', { name: /Chair start/ }).click();
+  await getButton(page, 'Start workout').click();
+  await page.getByRole('timer').waitFor();
+}
