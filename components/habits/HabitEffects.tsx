@@ -1,3 +1,18 @@
+import { CelebrationBanner } from './CelebrationBanner';
+import { useBadgeAwards } from './useBadgeAwards';
+import { useCelebrationQueue } from './useCelebrationQueue';
+import { useReviewPrompt } from './useReviewPrompt';
+
+import { useReminderScheduling, useReminderTaps } from '@/components/reminders/reminderEffects';
+
 export function HabitEffects() {
-  return null;
+  const { achievement, advanceQueue } = useCelebrationQueue();
+  useBadgeAwards();
+  useReviewPrompt(achievement !== undefined);
+  useReminderScheduling();
+  useReminderTaps();
+  if (!achievement) return null;
+  return (
+    <CelebrationBanner key={achievement.id} achievement={achievement} onFinish={advanceQueue} />
+  );
 }

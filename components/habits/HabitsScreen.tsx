@@ -1,13 +1,35 @@
+import { router } from 'expo-router';
+
+import { BadgeShelf } from './BadgeShelf';
+import { MilestoneList } from './MilestoneList';
+import { StreakCards } from './StreakCards';
+import { useHabitSummary } from './useHabitSummary';
+
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { InsightsSection } from '@/components/insights/InsightsSection';
+import { IconButton, trailingIconStyle } from '@/components/ui/buttons';
 import { TabPage } from '@/components/ui/pages';
 import { t } from '@/lib/i18n';
 
 export function HabitsScreen() {
+  const summary = useHabitSummary();
   return (
-    <TabPage title={t('common.tabs.habits')}>
+    <TabPage
+      title={t('common.tabs.habits')}
+      trailing={
+        <IconButton
+          label={t('reminders.title')}
+          icon="notifications-outline"
+          onPress={() => router.navigate('/reminders')}
+          style={trailingIconStyle}
+        />
+      }
+    >
+      <StreakCards summary={summary} />
+      <BadgeShelf badges={summary.badges} />
       <ActivitySection />
       <InsightsSection />
+      <MilestoneList tracks={summary.milestoneTracks} />
     </TabPage>
   );
 }

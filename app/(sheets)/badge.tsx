@@ -1,0 +1,1 @@
+export { BadgeSheet as default } from '@/components/habits/BadgeSheet';
