@@ -65,7 +65,7 @@ function MilestonePath({ track: { milestones, current } }: { track: MilestoneTra
 }
 
 function MilestoneRow({ track }: { track: MilestoneTrack }) {
-  const phase = track.phase && t(`common.phase.${track.phase}`);
+  const phase = track.phase ? t(`common.phase.${track.phase}`) : '';
   const title = t(`habits.milestones.tracks.${track.kind}`, { phase });
   const amount = formatAmount(track, track.current);
   const details = describeMilestones(track);

@@ -19,7 +19,7 @@ export const habits = {
     noDays: 'no days yet',
     weekStripLabel: 'Logged in {{count}} of the last 7 weeks',
     repair: 'Forgot to log {{date}}?',
-    repairHint: 'Add that day’s check-in to rejoin your streak',
+    repairHint: 'A check-in dated that day rejoins your streak',
   },
   cards: {
     logging: 'Logging streak',
