@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { insertPost, type PostPages, updatePost } from './postPages';
+import { findPost, insertPost, type PostPages, updatePost } from './postPages';
 import { queryKeys } from './queryClient';
 import type { CommunityEvent, Post } from './types';
 
@@ -39,6 +39,13 @@ export class PostCache {
         this.removePost(event.postId);
         return this.setReplyCount(event.replyTo, event.parentReplyCount);
     }
+  }
+
+  findPost(postId: string): Post | undefined {
+    return this.queryClient
+      .getQueriesData<PostPages>(POST_QUERIES)
+      .map(([, data]) => data && findPost(data, postId))
+      .find(Boolean);
   }
 
   addPost(post: Post): void {

@@ -35,13 +35,13 @@ export function updatePost(
   return { ...data, pages };
 }
 
-export function hasPost(data: PostPages | undefined, postId: string): boolean {
-  return data?.pages.some(({ results }) => results.some(({ id }) => id === postId)) ?? false;
+export function findPost(data: PostPages, postId: string): Post | undefined {
+  return data.pages.flatMap(({ results }) => results).find(({ id }) => id === postId);
 }
 
 /** Adds `post` unless it is present. `listPosts` restores the order. */
 export function insertPost(data: PostPages, post: Post): PostPages {
-  if (hasPost(data, post.id)) return data;
+  if (findPost(data, post.id)) return data;
   const pages = data.pages.map((page, index) =>
     index === 0 ? { ...page, results: [post, ...page.results] } : page,
   );

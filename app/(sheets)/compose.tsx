@@ -1,0 +1,1 @@
+export { ComposerSheet as default } from '@/components/community/ComposerSheet';

@@ -1,0 +1,93 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { useCommunitySession } from './sessionContext';
+
+import type { CommunityApi } from '@/lib/core/community/api';
+import { hasErrorCode } from '@/lib/core/community/errors';
+import { communityStateValue } from '@/lib/core/community/localState';
+import { listPosts, type PostPages } from '@/lib/core/community/postPages';
+import { queryKeys } from '@/lib/core/community/queryClient';
+import type { Post, PostPage } from '@/lib/core/community/types';
+import { useIsOnline } from '@/lib/core/services/context';
+import { useDeviceValue } from '@/lib/core/store/hooks';
+
+const PAGING_OPTIONS = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: PostPage) => page.next,
+};
+
+/** Keeps the event socket open while the calling screen is mounted. */
+export function useLiveEvents(): void {
+  const { eventSocket } = useCommunitySession();
+  useEffect(() => eventSocket.subscribe(), [eventSocket]);
+}
+
+/** Creates the identity if there is none. `canWrite` is false until then, and while offline. */
+export function useIdentity(): { handle?: string; canWrite: boolean } {
+  const session = useCommunitySession();
+  const isOnline = useIsOnline();
+  const { data: handle } = useQuery({
+    queryKey: queryKeys.handle,
+    queryFn: () => session.loadHandle(),
+    // The first attempt reads the keychain, which needs no network.
+    networkMode: 'offlineFirst',
+    staleTime: Infinity,
+    retry: true,
+  });
+  return { handle, canWrite: isOnline && handle !== undefined };
+}
+
+export function useMutesQuery() {
+  const session = useCommunitySession();
+  return useQuery({ queryKey: queryKeys.mutes, queryFn: () => session.listMutedHandles() });
+}
+
+export function useFeedQuery() {
+  const { api } = useCommunitySession();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: queryKeys.feed,
+    queryFn: ({ pageParam }) => api.listPosts(pageParam),
+  });
+}
+
+/** The first page starts with the parent post. A thread that is gone is one empty page. */
+async function fetchThreadPage(api: CommunityApi, postId: string, after?: string) {
+  try {
+    const [parent, page] = await Promise.all([
+      after ? [] : api.getPost(postId),
+      api.listReplies(postId, after),
+    ]);
+    return { ...page, results: [parent, page.results].flat() };
+  } catch (error) {
+    if (hasErrorCode(error, 'post_not_found', 'not_found')) return { results: [], next: null };
+    throw error;
+  }
+}
+
+export function useThreadQuery(postId: string) {
+  const { api } = useCommunitySession();
+  return useInfiniteQuery({
+    ...PAGING_OPTIONS,
+    queryKey: queryKeys.thread(postId),
+    queryFn: ({ pageParam }) => fetchThreadPage(api, postId, pageParam),
+  });
+}
+
+export type PostsQuery = ReturnType<typeof useFeedQuery>;
+
+/** Returns the posts that are neither muted nor reported, or undefined until both are known. */
+export function useVisiblePosts(
+  data: PostPages | undefined,
+  order: Parameters<typeof listPosts>[1],
+): Post[] | undefined {
+  const mutedHandles = useMutesQuery().data;
+  const [{ reportedPostIds }] = useDeviceValue(communityStateValue);
+  return useMemo(() => {
+    if (!data || !mutedHandles) return undefined;
+    return listPosts(data, order).filter(
+      ({ id, handle }) => !mutedHandles.includes(handle) && !reportedPostIds.includes(id),
+    );
+  }, [data, order, mutedHandles, reportedPostIds]);
+}
