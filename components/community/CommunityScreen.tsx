@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PostList } from './PostList';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton, IconButton, TextButton, trailingIconStyle } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { TabPage } from '@/components/ui/pages';
+import { listPosts } from '@/lib/core/community/postPages';
 import type { Post } from '@/lib/core/community/types';
 import { t } from '@/lib/i18n';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
@@ -51,12 +52,8 @@ export function CommunityScreen() {
   const { handle, canWrite } = useIdentity();
   const query = useFeedQuery();
   const listRef = useRef<FlashListRef<Post>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const posts = useVisiblePosts(query.data, 'newestFirst');
-  const { shownPosts, heldCount, newestShownTime, showHeldPosts } = useHeldPosts(
-    posts,
-    !isRefreshing,
-  );
+  const { shownPosts, heldCount, newestShownTime, showPostsUpTo } = useHeldPosts(posts);
 
   // Newer posts appear only on the user's action: the button, a refresh or a post of their own.
   useEffect(() => {
@@ -99,13 +96,13 @@ export function CommunityScreen() {
           emptyState={<EmptyFeed isFiltered={hasFetchedPosts} canWrite={canWrite} />}
           endNote={<HintText align="center">{t('community.feed.end')}</HintText>}
           loadMoreLabel={t('community.feed.loadOlder')}
-          onRefreshChange={setIsRefreshing}
+          onRefreshed={(data) => showPostsUpTo(listPosts(data, 'newestFirst')[0])}
         />
         {heldCount > 0 && (
           <AppButton
             label={t('community.newPosts', { count: heldCount })}
             icon="arrow-up"
-            onPress={showHeldPosts}
+            onPress={() => showPostsUpTo(posts?.[0])}
             style={styles.newPostsButton}
           />
         )}

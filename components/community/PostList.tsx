@@ -11,6 +11,7 @@ import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { listContentStyle } from '@/components/ui/pages';
 import { useNow } from '@/components/ui/useNow';
+import type { PostPages } from '@/lib/core/community/postPages';
 import type { Post } from '@/lib/core/community/types';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -28,8 +29,8 @@ type Props = {
   /** Shown below the last page. */
   endNote?: ReactElement;
   loadMoreLabel: string;
-  /** Called with true at the start of a pull to refresh and with false at its end. */
-  onRefreshChange?(isRefreshing: boolean): void;
+  /** Called with the result of a pull to refresh. */
+  onRefreshed?(data: PostPages | undefined): void;
   listRef?: Ref<FlashListRef<Post>>;
 };
 
@@ -58,10 +59,9 @@ export function PostList(props: Props) {
 
   const refreshPosts = async (): Promise<void> => {
     setIsRefreshing(true);
-    props.onRefreshChange?.(true);
-    await query.refetch();
+    const { data } = await query.refetch();
     setIsRefreshing(false);
-    props.onRefreshChange?.(false);
+    props.onRefreshed?.(data);
   };
 
   const renderEmptyState = () => {

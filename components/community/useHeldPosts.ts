@@ -5,22 +5,21 @@ import type { Post } from '@/lib/core/community/types';
 
 /**
  * Holds back posts that are newer than those already shown, so the list does not move while it is
- * read. Nothing is held while `shouldHold` is false or if the list would be empty. The user's own
- * post is shown at once.
+ * read. Nothing is held if the list would be empty, and the user's own post is shown at once.
  */
-export function useHeldPosts(posts: Post[] | undefined, shouldHold: boolean) {
+export function useHeldPosts(posts: Post[] | undefined) {
   const [newestShownTime, setNewestShownTime] = useState(0);
   const firstShownIndex = posts?.findIndex(
     (post) => post.isMine || getPostTime(post) <= newestShownTime,
   );
-  const heldCount = shouldHold ? Math.max(0, firstShownIndex ?? 0) : 0;
+  const heldCount = Math.max(0, firstShownIndex ?? 0);
   const shownPosts = useMemo(() => posts?.slice(heldCount), [posts, heldCount]);
 
   const firstShownTime = shownPosts?.[0] ? getPostTime(shownPosts[0]) : 0;
   if (firstShownTime > newestShownTime) setNewestShownTime(firstShownTime);
 
-  const showHeldPosts = (): void => {
-    if (posts?.[0]) setNewestShownTime(getPostTime(posts[0]));
+  const showPostsUpTo = (post: Post | undefined): void => {
+    if (post) setNewestShownTime(getPostTime(post));
   };
-  return { shownPosts, heldCount, newestShownTime, showHeldPosts };
+  return { shownPosts, heldCount, newestShownTime, showPostsUpTo };
 }

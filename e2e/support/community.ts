@@ -92,7 +92,7 @@ export async function loadCommunity(page, server, { path = '/community', ...cont
   await page.goto(
     `${path}?${new URLSearchParams({ demo: 'empty', apiUrl: server.url, ...controls })}`,
   );
-  await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  await page.getByRole('heading', { name: /\w/ }).first().waitFor({ timeout: 60_000 });
 }
 
 /** Resolves once the feed and the identity have loaded. */

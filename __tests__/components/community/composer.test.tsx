@@ -105,11 +105,11 @@ test('a reply appears in its thread', async () => {
 
 test('requests contain only the allowed fields', async () => {
   const { server } = await renderCommunity({ demo: 'oneMonth' });
-  await submitPost('Hello');
   await pressAndFlush('Heart, 0', 'checkbox');
   await choosePostOption('CalmWren88', 'Report post');
   await pressAndFlush('Report');
   await choosePostOption('CalmWren88', 'Mute CalmWren88');
+  await submitPost('Hello');
 
   const requests = server.requests.filter(({ route }) => route !== 'GET /community/mutes');
   const describeRequest = ({ route, query, body }) =>
