@@ -109,7 +109,6 @@ function WritingStep({ replyTo }: { replyTo?: string }) {
           placeholder={t(`community.composer.${replyTo ? 'replyPlaceholder' : 'placeholder'}`)}
           isLabelHidden
           multiline
-          autoFocus
           readOnly={isSending}
           value={draft.body}
           onChangeText={(body) => editDraft({ body })}

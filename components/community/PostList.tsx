@@ -26,7 +26,7 @@ type Props = {
   posts: Post[] | undefined;
   hasThreadLinks?: boolean;
   emptyState: ReactElement;
-  /** Shown below the last page. */
+  /** Shown below the posts when there is no further page to load. */
   endNote?: ReactElement;
   loadMoreLabel: string;
   /** Called with the result of a pull to refresh. */
@@ -73,7 +73,7 @@ export function PostList(props: Props) {
   const renderFooter = () => {
     if (!posts) return null;
     if (shouldFillList || query.isFetchingNextPage) return <PostSkeleton rowCount={1} />;
-    if (!query.data) return problem ? null : <PostSkeleton rowCount={2} />;
+    if (!query.data && !problem) return <PostSkeleton rowCount={2} />;
     return (
       <Column style={styles.footer}>
         {canLoadMore && (

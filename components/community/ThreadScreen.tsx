@@ -68,7 +68,11 @@ export function ThreadScreen() {
       onPress={() => router.navigate({ pathname: '/compose', params: { replyTo: id } })}
     />
   );
-  const emptyNote = <HintText align="center">{t('community.thread.empty')}</HintText>;
+  const emptyNote = (
+    <HintText align="center">
+      {t(`community.thread.${query.data ? 'empty' : 'notLoaded'}`)}
+    </HintText>
+  );
 
   return (
     <StackPage title={t('community.thread.title')} isScrollable={false} footer={replyButton}>

@@ -59,6 +59,7 @@ test('composer', async ({ page, server, capture }) => {
   await input.fill('One more thought.');
   await getButton(page, 'Post').click();
   await page.getByRole('alert').waitFor();
+  await page.getByText('Posted').waitFor({ state: 'hidden' });
   await capture('community-composer-limit');
   await page.context().setOffline(true);
   await capture('community-composer-offline');

@@ -108,6 +108,17 @@ test('Try again loads a feed that failed', async () => {
   expect(screen.getByText('Post 1')).toBeOnTheScreen();
 });
 
+test('a failed feed is refetched while the socket stays open', async () => {
+  const server = createServerWithPosts(1);
+  for (let index = 0; index < 6; index += 1)
+    server.refuseNext('GET /posts', 500, { code: 'server_error' });
+  await renderCommunity({ server });
+  await advanceTime(10_000);
+  expect(screen.queryByText('Post 1')).toBeNull();
+  await advanceTime(35_000);
+  expect(screen.getByText('Post 1')).toBeOnTheScreen();
+});
+
 test('an empty feed offers the first post', async () => {
   await renderCommunity({ server: createServerWithPosts(0) });
   expect(screen.getByRole('button', { name: 'Write a post' })).toBeEnabled();

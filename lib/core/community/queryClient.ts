@@ -16,6 +16,7 @@ const STORAGE_KEY = 'community/cache';
 const CACHE_VERSION = '1';
 const STORED_PAGE_COUNT = 2;
 const RETRY_COUNT = 2;
+const FAILED_QUERY_REFETCH_INTERVAL_MS = 30_000;
 
 export const queryKeys = {
   handle: ['handle'],
@@ -38,6 +39,8 @@ export function createQueryClient(): QueryClient {
           failureCount < RETRY_COUNT &&
           (isTransientError(error) || hasErrorCode(error, 'not_authenticated')),
         retryDelay: getRetryDelayMs,
+        refetchInterval: ({ state }) =>
+          state.status === 'error' && FAILED_QUERY_REFETCH_INTERVAL_MS,
       },
       // A write fails while offline, and is not sent later without the user.
       mutations: { networkMode: 'always' },

@@ -40,6 +40,7 @@ export const community = {
   thread: {
     title: 'Replies',
     empty: 'No replies yet. A few kind words go a long way.',
+    notLoaded: 'Replies will load when the connection is back.',
     write: 'Write a reply',
     loadMore: 'Load more replies',
     goneTitle: 'This post is not available',
