@@ -1,57 +1,17 @@
-const path = require('node:path');
+const { z } = require('zod');
 
-const { version } = require('./package.json');
+const expoConfig = require('./config/expoConfig');
 
-/** Absolute, because dev/ is a second project root that reuses this configuration. */
-const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
+const releaseSettingsSchema = z.object({
+  EXPO_PUBLIC_API_URL: z.url({ protocol: /^https$/, error: 'must be an https:// address' }),
+  EXPO_PUBLIC_CONTACT_EMAIL: z.email('must be an e-mail address'),
+});
 
-const CAMERA_PERMISSION = 'Evenkeel uses the camera to take your private progress photos.';
-const FACE_ID_PERMISSION = 'Evenkeel uses Face ID to keep your progress photos private.';
-
-/** @type {import('expo/config').ExpoConfig} */
-module.exports = {
-  name: 'Evenkeel',
-  slug: 'evenkeel',
-  scheme: 'evenkeel',
-  version,
-  platforms: ['ios'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: resolveAsset('icon.png'),
-  ios: {
-    bundleIdentifier: 'app.evenkeel',
-    config: { usesNonExemptEncryption: false },
-    // The default would lose the diary on a new phone when sync is off.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
-  },
-  plugins: [
-    ['expo-router', { sitemap: false }],
-    [
-      'expo-splash-screen',
-      {
-        image: resolveAsset('splash.png'),
-        imageWidth: 160,
-        backgroundColor: '#F2F3EB',
-        dark: { image: resolveAsset('splash-dark.png'), backgroundColor: '#19231F' },
-      },
-    ],
-    [
-      'expo-camera',
-      {
-        cameraPermission: CAMERA_PERMISSION,
-        microphonePermission: false,
-        barcodeScannerEnabled: false,
-      },
-    ],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: CAMERA_PERMISSION,
-        photosPermission: 'Evenkeel copies the photo you choose into your private progress photos.',
-        microphonePermission: false,
-      },
-    ],
-    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
-    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
-  ],
+module.exports = () => {
+  // Expo sets NODE_ENV to production whenever it bundles for release.
+  if (process.env.NODE_ENV === 'production') {
+    const { error } = releaseSettingsSchema.safeParse(process.env);
+    if (error) throw new Error(`Invalid release settings:\n${z.prettifyError(error)}`);
+  }
+  return expoConfig;
 };

@@ -1,4 +1,4 @@
-const appConfig = require('../app.config');
+const appConfig = require('../config/expoConfig');
 
 module.exports = {
   ...appConfig,
