@@ -3,16 +3,16 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 import type { CrashReporter } from './crashReporter';
 
 const NOTIFY_URL = 'https://notify.bugsnag.com';
+const UNHANDLED_CODE = 'unhandled';
 const DELIVERY_TIMEOUT_MS = 3000;
 /** A line of a multi-line error message can parse as a frame; a real frame names a code file. */
 const CODE_FILE_PATTERN = /\.(jsbundle|bundle|js|tsx?)\b/;
 
 /** Lists the allowed fields. Messages, ids, metadata and breadcrumbs can hold personal data. */
 function buildPayload(event: Event): object {
-  const code = (event.getMetadata('report', 'code') as string | undefined) ?? 'unhandled';
   const exceptions = event.errors.map(({ errorClass, stacktrace, type }) => ({
     errorClass,
-    message: code,
+    message: event.context,
     type,
     stacktrace: stacktrace.filter(({ file }) => CODE_FILE_PATTERN.test(file)),
   }));
@@ -58,6 +58,7 @@ export function createBugsnagReporter(apiKey: string | undefined): CrashReporter
   if (!apiKey) return { reportError: () => undefined };
   const client = Bugsnag.createClient({
     apiKey,
+    context: UNHANDLED_CODE,
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     logger: null,
@@ -68,9 +69,11 @@ export function createBugsnagReporter(apiKey: string | undefined): CrashReporter
     },
   });
   return {
-    reportError: (code, error) =>
-      client.notify(error instanceof Error ? error : new Error(code), (event) => {
-        event.addMetadata('report', 'code', code);
-      }),
+    reportError(code, error) {
+      // A callback passed to `notify` would run after `onError`, so the context carries the code.
+      client.setContext(code);
+      client.notify(error instanceof Error ? error : new Error(code));
+      client.setContext(UNHANDLED_CODE);
+    },
   };
 }

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  pressControl,
+  readCollections,
+  renderApp,
+  setSwitch,
+  TODAY,
+  typeText,
+} from '@/__tests__/support/renderApp';
+
+test('a phase change keeps the earlier phases', async () => {
+  const { storage } = await renderApp({ path: '/phase', demo: 'stable' });
+  await pressControl(/Just starting/, 'radio');
+  await pressControl('Save');
+  expect((await readCollections(storage)).phases).toMatchObject([
+    { phase: 'tapering' },
+    { phase: 'stopped' },
+    { phase: 'starting', date: TODAY },
+  ]);
+});
+
+test('changing only the start date corrects the current phase', async () => {
+  const { storage } = await renderApp({ path: '/phase' });
+  await typeText('Since', '1 Dec 2026');
+  await pressControl('Save');
+  expect((await readCollections(storage)).phases).toMatchObject([
+    { phase: 'stopped', date: '2026-12-01' },
+  ]);
+});
+
+test('a phase cannot start before the previous one', async () => {
+  await renderApp({ path: '/phase', demo: 'stable' });
+  await typeText('Since', '1 Jan 2020');
+  await pressControl('Save');
+  expect(screen.getByText(/when your previous phase began/)).toBeOnTheScreen();
+});
+
+test('a new goal is dated and listed beside the old one', async () => {
+  await renderApp({ path: '/me', demo: 'stable' });
+  await pressControl(/Goal and zones/);
+  await typeText('Goal weight', '72');
+  await pressControl('Save');
+  await pressControl(/Goal and phase history/);
+  expect(screen.getAllByText(/^Goal 7\d\.0 kg$/).map(({ props }) => props.children)).toEqual([
+    'Goal 72.0 kg',
+    'Goal 70.0 kg',
+  ]);
+});
+
+test('a tolerance change keeps the goal weight and the waist baseline', async () => {
+  const { storage } = await renderApp({ path: '/goal', demo: 'pounds' });
+  await pressControl('Increase Yellow tolerance');
+  await pressControl('Save');
+  const [{ weightKg, waistBaselineDate }, newGoal] = (await readCollections(storage)).goals;
+  expect(newGoal).toMatchObject({ weightKg, waistBaselineDate, yellowPct: 4.5 });
+});
+
+test('choosing no medication clears the treatment dates', async () => {
+  const { storage } = await renderApp({ path: '/medication' });
+  await pressControl('None', 'radio');
+  await pressControl('Save');
+  expect((await readCollections(storage)).profiles).toMatchObject([
+    { medication: 'none', treatmentStartDate: null },
+  ]);
+});
+
+test('pausing weight tracking hides the zone and the weigh-in, and keeps food noise', async () => {
+  await renderApp({ path: '/me', demo: 'regaining' });
+  await setSwitch('Pause weight tracking', true);
+  await pressControl(/^Today/);
+  expect(screen.queryByText(/^Yellow|^Weigh in$/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Food noise' })).toBeOnTheScreen();
+});
