@@ -16,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: 2,
   fullyParallel: true,
-  reporter: 'dot',
+  reporter: 'list',
   metadata: { phoneSize },
   use: {
     baseURL: `http://localhost:${port}`,

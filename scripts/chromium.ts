@@ -1,8 +1,11 @@
 import which from 'which';
 
-/** Uses CHROMIUM_PATH, else `chromium` on PATH, else the browser that Playwright installed. */
+const installedPath = ['chromium-headless-shell', 'chromium']
+  .map((name) => which.sync(name, { nothrow: true }))
+  .find((path) => path !== null);
+
+/** Uses CHROMIUM_PATH, else Chromium on PATH, else the browser that Playwright installed. */
 export const chromiumLaunchOptions = {
-  executablePath:
-    process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
-  args: ['--disable-quic'],
+  executablePath: process.env.CHROMIUM_PATH ?? installedPath,
+  args: ['--disable-quic', '--disable-gpu'],
 };
