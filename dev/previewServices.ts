@@ -13,6 +13,17 @@ import { createMemoryStorage } from './standIns/memoryStorage';
 const CONTROLS_KEY = 'preview/controls';
 const DEMO_KEY = 'preview/demo';
 
+/** Makes text inputs and switches look as they do on iOS. */
+const PHONE_STYLES = `
+  input, textarea { outline: none }
+  div:has(> [role=switch]) { width: 51px !important; height: 31px !important }
+  div:has(> [role=switch]) > :first-child { height: 100%; border-radius: 16px !important }
+  div:has(> [role=switch]) > :nth-child(2) {
+    width: 27px !important; height: 27px !important; margin-left: 2px !important; background: #fff !important;
+  }
+  div:has(> [role=switch]:checked) > :nth-child(2) { margin-left: -29px !important }
+`;
+
 /** Remembers the query parameters for this browser tab, since navigation drops them. */
 function readControls(): URLSearchParams {
   const controls = new URLSearchParams(sessionStorage.getItem(CONTROLS_KEY) ?? '');
@@ -53,8 +64,7 @@ function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
 export async function createPreviewServices(): Promise<Services> {
   // @gorhom/bottom-sheet calls this on blur, and react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
-  // A phone draws no focus ring around a text input.
-  document.head.insertAdjacentHTML('beforeend', '<style>input,textarea{outline:none}</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
 
   const controls = readControls();
   const clock = createClock(controls.get('now'));

@@ -13,7 +13,7 @@ import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate, formatTimeOfDay } from '@/lib/i18n/dates';
 
-const HIGH_INTENSITY = 6;
+const MIN_FILLED_TILE_INTENSITY = 6;
 
 function FoodNoiseRow({ log }: { log: FoodNoiseLog }) {
   const customTriggers = useRecords('customTriggers');
@@ -24,7 +24,9 @@ function FoodNoiseRow({ log }: { log: FoodNoiseLog }) {
   const summary = [t(`common.hungerType.${log.hungerType}`), ...triggerLabels].join(' · ');
   return (
     <ListRow
-      leading={<ValueTile value={log.intensity} isHigh={log.intensity >= HIGH_INTENSITY} />}
+      leading={
+        <ValueTile value={log.intensity} isHigh={log.intensity >= MIN_FILLED_TILE_INTENSITY} />
+      }
       title={t('foodNoise.history.rowTitle', { date, time: formatTimeOfDay(log.hour, log.minute) })}
       subtitle={log.note ? `${summary}\n${log.note}` : summary}
       onPress={() => router.navigate({ pathname: '/food-noise', params: { id: log.id } })}

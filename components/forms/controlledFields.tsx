@@ -11,11 +11,14 @@ type Named = { name: string };
 
 export function FormInput({ name, ...props }: Named & LabeledInputProps) {
   const { field, fieldState } = useController({ name });
+  // With `ref`, a failed submit focuses the first invalid input, which scrolls it into view.
+  const { ref, value, onChange } = field;
   return (
     <LabeledInput
       {...props}
-      value={field.value}
-      onChangeText={field.onChange}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
       error={fieldState.error?.message}
     />
   );

@@ -45,7 +45,7 @@ export function WelcomeStep({ hasConsented, onContinue }: Props) {
       }
     >
       <Column gap="lg">
-        <KeelMark height={150} />
+        <KeelMark height={170} />
         {STATEMENTS.map(({ icon, text }) => (
           <Row key={icon} gap="md" align="flex-start">
             <Icon name={icon} size={20} />

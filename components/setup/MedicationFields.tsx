@@ -3,9 +3,8 @@ import { z } from 'zod';
 
 import { FormDateField } from '@/components/forms/controlledFields';
 import { createPastDateSchema } from '@/components/forms/fieldSchemas';
-import { ChoiceChip } from '@/components/ui/ChoiceChip';
-import { Column, Row } from '@/components/ui/layout';
-import { SwitchRow } from '@/components/ui/rows';
+import { Column } from '@/components/ui/layout';
+import { ChoiceRow, SwitchRow } from '@/components/ui/rows';
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { type Medication, MEDICATIONS } from '@/lib/core/model/records';
 import { t } from '@/lib/i18n';
@@ -50,17 +49,17 @@ export function MedicationFields() {
   const { field: isTakingField } = useController({ name: 'isTakingMedication' });
   return (
     <>
-      <Row wrap role="radiogroup" aria-label={t('me.medication')}>
+      <Column role="radiogroup" aria-label={t('me.medication')}>
         {MEDICATIONS.map((medication) => (
-          <ChoiceChip
+          <ChoiceRow
             key={medication}
             role="radio"
-            label={t(`common.medication.${medication}`)}
+            title={t(`common.medication.${medication}`)}
             isSelected={field.value === medication}
             onPress={() => field.onChange(field.value === medication ? null : medication)}
           />
         ))}
-      </Row>
+      </Column>
       {isMedication(field.value) && (
         <Column gap="sm">
           <SwitchRow

@@ -45,15 +45,10 @@ function describeZone({ direction, greenDayCount }: ZoneStatus): string {
 }
 
 function ZoneHeadline({ status, zoneStatus }: SummaryProps) {
-  const { unit, startingWeightKg } = useProfile();
-  const weightKg = status.representativeValue;
-  const lossKg = (startingWeightKg ?? 0) - weightKg;
-  const showsLoss =
-    lossKg > 0 && isVisibleDifference(lossKg, unit) && zoneStatus.direction !== 'below';
+  const differenceKg = status.representativeValue - zoneStatus.target.baseline;
   const sentences = [
-    describeGoalDistance(weightKg - zoneStatus.target.baseline, unit),
+    describeGoalDistance(differenceKg, useProfile().unit),
     describeZone(zoneStatus),
-    showsLoss && t('today.belowStart', { difference: formatMeasurement('weight', lossKg, unit) }),
   ];
   return (
     <Column>
@@ -86,6 +81,19 @@ function ProgressHeadline({ status, zoneStatus }: SummaryProps) {
       />
       <HintText>{`${detail} ${describeZone(zoneStatus)}`.trim()}</HintText>
     </Column>
+  );
+}
+
+/** A weight below the range is never praised, so the loss is not shown then. */
+function LossSinceStart({ status, zoneStatus }: SummaryProps) {
+  const { unit, startingWeightKg } = useProfile();
+  const lossKg = (startingWeightKg ?? 0) - status.representativeValue;
+  if (lossKg < 0 || !isVisibleDifference(lossKg, unit) || zoneStatus.direction === 'below')
+    return null;
+  return (
+    <HintText>
+      {t('today.belowStart', { difference: formatMeasurement('weight', lossKg, unit) })}
+    </HintText>
   );
 }
 
@@ -130,6 +138,7 @@ export function WeightSummary() {
           height={CHART_HEIGHT}
         />
       </Touchable>
+      {!isLosingToGoal && <LossSinceStart status={status} zoneStatus={zoneStatus} />}
       {zoneStatus.zone !== 'green' && !isLosingToGoal && (
         <TextButton label={t('today.seePlan')} onPress={() => router.navigate('/plan')} />
       )}

@@ -26,7 +26,7 @@ export function EmptyState({ title, message, icon, artwork, children }: Props) {
           <Icon name={icon} size={32} />
         </Column>
       )}
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
@@ -39,5 +39,6 @@ export function EmptyState({ title, message, icon, artwork, children }: Props) {
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.section },
+  text: { paddingHorizontal: spacing.lg },
   iconCircle: { width: 72, height: 72, borderRadius: radii.pill, alignSelf: 'center' },
 });

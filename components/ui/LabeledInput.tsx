@@ -1,4 +1,4 @@
-import { type ComponentType, createContext, createElement, use } from 'react';
+import { type ComponentType, createContext, createElement, type Ref, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { AppText } from './AppText';
@@ -8,11 +8,13 @@ import { Row } from './layout';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing, textVariants } from '@/lib/theme/tokens';
 
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
 /** A sheet provides its own input component, which tells it about the keyboard. */
 export const InputComponentContext = createContext<ComponentType<TextInputProps>>(TextInput);
 
 /** A themed text input without a frame. */
-export function BareInput({ style, ...props }: TextInputProps) {
+export function BareInput({ style, ...props }: InputProps) {
   const palette = usePalette();
   return createElement(use(InputComponentContext), {
     placeholderTextColor: palette.secondaryText,
@@ -25,7 +27,7 @@ export function BareInput({ style, ...props }: TextInputProps) {
   });
 }
 
-export type LabeledInputProps = TextInputProps &
+export type LabeledInputProps = InputProps &
   FieldProps & { label: string; isLabelHidden?: boolean; suffix?: string };
 
 export function LabeledInput({

@@ -20,7 +20,7 @@ export function PageTitle({ title, subtitle, trailing }: TitleProps) {
         </AppText>
         {trailing}
       </Row>
-      {subtitle ? <HintText>{subtitle}</HintText> : null}
+      {subtitle ? <HintText style={styles.subtitle}>{subtitle}</HintText> : null}
     </Column>
   );
 }
@@ -109,5 +109,6 @@ const styles = StyleSheet.create({
   sections: { flexGrow: 1 },
   titleRow: { minHeight: sizes.touchTarget },
   title: { flexShrink: 1 },
+  subtitle: { marginBottom: spacing.sm },
   footer: { paddingTop: spacing.sm },
 });

@@ -22,18 +22,28 @@ function findBaseline(metric: Metric, goal: Goal, series: DailySeries): number |
   return series[findPartitionIndex(series, ({ day }) => day < baselineDay)]?.value;
 }
 
+function isSameTarget(target: ZoneTarget, other: ZoneTarget | undefined): boolean {
+  return (
+    target.baseline === other?.baseline &&
+    target.greenPct === other.greenPct &&
+    target.yellowPct === other.yellowPct
+  );
+}
+
 /** Returns the targets of `metric` in date order; empty for a metric without zones or a baseline. */
 export function listZoneTargets(
   metric: Metric,
   goals: readonly Goal[],
   series: DailySeries,
 ): DatedTarget[] {
-  return goals.flatMap((goal) => {
+  const targets = goals.flatMap((goal) => {
     const baseline = findBaseline(metric, goal, series);
     if (baseline === undefined) return [];
     const { greenPct, yellowPct } = goal;
     return { day: toDayNumber(goal.date), baseline, greenPct, yellowPct };
   });
+  // A new waist baseline adds a goal record that changes nothing for weight.
+  return targets.filter((target, index) => !isSameTarget(target, targets[index - 1]));
 }
 
 /** Returns the target in effect on `day`; days before the first target use the first. */

@@ -18,7 +18,7 @@ export const foodNoise = {
   hunger: {
     question: 'What kind of hunger?',
     required: 'Choose the kind of hunger that is closest.',
-    overview: 'Your stomach, a feeling, or the usual time and place?',
+    overview: 'Your stomach, a feeling, or routine?',
     physical: 'Came on slowly, and any food would do.',
     emotional: 'Came on fast with a feeling, for one food.',
     habit: 'Same time or place as usual, hungry or not.',
