@@ -12,6 +12,7 @@ type ServerRecord = RemoteRecord & { sequence: number; asset: string | undefined
 type Zone = { id: number; records: Map<string, ServerRecord> };
 type MissingZoneCode = 'zoneNotFound' | 'userDeletedZone' | 'encryptedDataReset';
 type UploadedRecord = OutgoingRecord & { asset?: string };
+type UploadRequest = Omit<PushRequest, 'records'> & { records: UploadedRecord[] };
 
 function toRemoteRecord({ name, changeTag, payload }: ServerRecord): RemoteRecord {
   return { name, changeTag, payload };
@@ -84,7 +85,7 @@ export class StandInCloudServer {
     return names.flatMap((name) => records.get(name) ?? []).map(toRemoteRecord);
   }
 
-  pushRecords({ accountId, requiredRecord }: PushRequest, records: UploadedRecord[]): PushResult[] {
+  pushRecords({ accountId, requiredRecord, records }: UploadRequest): PushResult[] {
     const zone = this.getZone(accountId);
     if (records.length > this.maxBatchSize) throw new CloudError({ code: 'limitExceeded' });
     if (

@@ -9,6 +9,8 @@ export const STAND_IN_ACCOUNT_ID = 'first-account';
 /** Runs in place of each call. It can delay it, or throw before or after calling `perform`. */
 type CallInterceptor = <Result>(name: NativeCallName, perform: () => Result) => Promise<Result>;
 
+type AssetFiles = { get(uri: string): string | undefined; set(uri: string, content: string): void };
+
 /** One device's connection to a `StandInCloudServer`. `files` holds file contents by URI. */
 export class StandInCloudSync implements CloudSync {
   isSupported = true;
@@ -22,7 +24,7 @@ export class StandInCloudSync implements CloudSync {
 
   constructor(
     readonly server = new StandInCloudServer(),
-    private readonly files = new Map<string, string>(),
+    private readonly files: AssetFiles = new Map<string, string>(),
   ) {}
 
   setAccount(account: CloudAccount): void {
@@ -76,7 +78,7 @@ export class StandInCloudSync implements CloudSync {
         ...record,
         asset: record.assetUri === undefined ? undefined : this.files.get(record.assetUri),
       }));
-      const results = this.server.pushRecords(request, records);
+      const results = this.server.pushRecords({ ...request, records });
       this.transferCounts.uploaded += records.length;
       return results;
     });

@@ -1,11 +1,15 @@
-import type { CloudServices } from '@/lib/core/services/groups/cloud';
 
+
+import { createScenarioCloud } from '@/dev/standIns/cloudScenarios';
 import type { StandInOptions } from '@/dev/standIns/options';
+import type { CloudServices } from '@/lib/core/services/groups/cloud';
+import { loadNativeCloudSync } from '@/modules/cloud-sync';
 
-export function createCloudStandIns(_options: StandInOptions): CloudServices {
-  return {};
+export function createCloudStandIns(options: StandInOptions): CloudServices {
+  return { cloudSync: createScenarioCloud(options) };
 }
 
-export function createCloudPhoneOverrides(_options: StandInOptions): Partial<CloudServices> {
-  return {};
+/** A development build has the native module and uses iCloud; Expo Go does not. */
+export function createCloudPhoneOverrides(options: StandInOptions): Partial<CloudServices> {
+  return loadNativeCloudSync() ? {} : createCloudStandIns(options);
 }

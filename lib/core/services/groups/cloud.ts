@@ -1,5 +1,7 @@
-export type CloudServices = object;
+import { type CloudSync, createDeviceCloudSync } from '@/lib/core/services/cloudSync';
+
+export type CloudServices = { cloudSync: CloudSync };
 
 export function createDeviceCloudServices(): CloudServices {
-  return {};
+  return { cloudSync: createDeviceCloudSync() };
 }
