@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/layout';
 import type { SyncProgress } from '@/lib/core/sync/syncStatus';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
+import { spacing } from '@/lib/theme/tokens';
 
 /** Without `progress`, or without a total, the bar is indeterminate. */
 export function SyncProgressBar({ progress }: { progress: SyncProgress | null }) {
@@ -16,6 +17,7 @@ export function SyncProgressBar({ progress }: { progress: SyncProgress | null })
     <Column gap="sm" accessible role="progressbar" aria-label={label}>
       <Bar
         width={null}
+        height={spacing.sm}
         borderWidth={0}
         color={palette.action}
         unfilledColor={palette.inputFill}

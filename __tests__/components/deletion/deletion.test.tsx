@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, readCollections, renderApp } from '@/__tests__/support/renderApp';
+import { STAND_IN_ACCOUNT_ID } from '@/dev/standIns/cloudSync';
+
+const openScreen = (controls = {}) => renderApp({ path: '/delete-data', demo: 'oneMonth', controls });
+
+async function confirmDeletion() {
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
+}
+
+async function countRecords(storage) {
+  return Object.values(await readCollections(storage)).flat().length;
+}
+
+it('deletes nothing when the confirmation is cancelled', async () => {
+  const { storage } = await openScreen();
+  await pressControl('Delete all data');
+  await pressControl('Cancel');
+  expect(await countRecords(storage)).toBeGreaterThan(100);
+});
+
+it('erases the phone and iCloud', async () => {
+  const { storage, services } = await openScreen();
+  await confirmDeletion();
+  expect(screen.getByText('Your data is deleted')).toBeOnTheScreen();
+  expect(await countRecords(storage)).toBe(0);
+  expect(services.cloudSync.server.listRecords(STAND_IN_ACCOUNT_ID)).toEqual([]);
+});
+
+it('removes photo files, reminders and cached documents', async () => {
+  const { services } = await openScreen();
+  const cleanupCalls = [
+    jest.spyOn(services.photoFiles, 'deleteAllFiles'),
+    jest.spyOn(services.reminders, 'cancelAll'),
+    jest.spyOn(services.documents, 'clearCache'),
+  ];
+  await confirmDeletion();
+  for (const call of cleanupCalls) expect(call).toHaveBeenCalled();
+});
+
+it('returns to onboarding', async () => {
+  await openScreen();
+  await confirmDeletion();
+  await pressControl('Done');
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+it('erases the phone at once when iCloud is unreachable, and says what remains', async () => {
+  const { storage, services } = await openScreen();
+  services.cloudSync.failNextCall('deleteZone', { code: 'networkUnavailable' });
+  await confirmDeletion();
+  expect(screen.getByText('This phone is erased')).toBeOnTheScreen();
+  expect(await countRecords(storage)).toBe(0);
+});
+
+it('offers only a retry after a step fails', async () => {
+  const { services } = await openScreen();
+  jest.spyOn(services.photoFiles, 'deleteAllFiles').mockRejectedValueOnce(new Error('Busy'));
+  await confirmDeletion();
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  await pressControl('Try again');
+  expect(screen.getByText('Your data is deleted')).toBeOnTheScreen();
+});
+
+it('finishes an interrupted deletion at the next launch', async () => {
+  const { storage, unmount } = await openScreen();
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('Interrupted'));
+  await confirmDeletion();
+  unmount();
+  await renderApp({ demo: null, storage });
+  expect(await countRecords(storage)).toBe(0);
+});
+
+it('erases a second device on request', async () => {
+  const { storage, unmount } = await openScreen();
+  unmount();
+  await renderApp({ path: '/sync', demo: null, storage, controls: { icloud: 'deletedElsewhere' } });
+  await pressControl('Erase it here too');
+  await pressControl('Delete everything');
+  expect(await countRecords(storage)).toBe(0);
+});

@@ -1,0 +1,35 @@
+import { acceptTerms, logWeight } from '../support/dailyLoop';
+import { expect, getButton, openPreview, test } from '../support/fixtures';
+import { confirmDeletion, relaunchAfterSync } from '../support/sync';
+
+test('a fresh install continues with the data in iCloud', async ({ page }) => {
+  await openPreview(page, '/', { icloud: 'hasData' });
+  await getButton(page, 'Continue with my data').click();
+  await expect(page.getByText('7-day average')).toBeVisible();
+});
+
+test('a weight logged offline is uploaded when the connection returns', async ({ page }) => {
+  await relaunchAfterSync(page, '/');
+  await page.context().setOffline(true);
+  await logWeight(page, '70.4');
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByText('iCloud sync').click();
+  await expect(page.getByText(/^\d+ changes?$/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('Nothing', { exact: true })).toBeVisible();
+});
+
+test('after deleting all data, a new onboarding ends on an empty Today', async ({ page }) => {
+  await relaunchAfterSync(page, '/me');
+  await page.getByText('Delete all data').click();
+  await confirmDeletion(page);
+  await getButton(page, 'Done').click();
+  await acceptTerms(page);
+  await page.getByRole('radio', { name: /Recently stopped/ }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('textbox', { name: 'Goal weight' }).fill('70');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start').click();
+  await expect(page.getByText('Log your first weight to see your zone')).toBeVisible();
+});
