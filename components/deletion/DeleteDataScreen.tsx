@@ -34,7 +34,11 @@ export function DeleteDataScreen() {
   const isOnline = useIsOnline();
   const footer = (
     <>
-      <AppButton label={t('deletion.exportFirst')} variant="tonal" onPress={() => router.navigate('/export')} />
+      <AppButton
+        label={t('deletion.exportFirst')}
+        variant="tonal"
+        onPress={() => router.navigate('/export')}
+      />
       <AppButton label={t('deletion.title')} variant="danger" onPress={requestDeletion} />
     </>
   );
@@ -42,14 +46,26 @@ export function DeleteDataScreen() {
     <StackPage title={t('deletion.title')} subtitle={t('deletion.subtitle')} footer={footer}>
       <Column gap="lg">
         <Column>
-          <ListRow icon="phone-portrait-outline" title={t('deletion.phone')} subtitle={t('deletion.phoneHint')} />
+          <ListRow
+            icon="phone-portrait-outline"
+            title={t('deletion.phone')}
+            subtitle={t('deletion.phoneHint')}
+          />
           <CloudRow />
-          <ListRow icon="chatbubbles-outline" title={t('deletion.community')} subtitle={t('deletion.communityHint')} />
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t('deletion.community')}
+            subtitle={t('deletion.communityHint')}
+          />
         </Column>
         <HintText>{t('deletion.subscription')}</HintText>
       </Column>
       {!isOnline && (
-        <Notice icon="cloud-offline-outline" title={t('deletion.offlineTitle')} message={t('deletion.offlineMessage')} />
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('deletion.offlineTitle')}
+          message={t('deletion.offlineMessage')}
+        />
       )}
     </StackPage>
   );

@@ -30,12 +30,24 @@ export function DeletionOutcome({ phase, onRetry, onClose }: Props) {
   const hasRemoteWork = !isOnline || (cloudSync.isSupported && pendingDeletions.length > 0);
   const state = phase === 'done' && hasRemoteWork ? 'waiting' : phase;
   return (
-    <Column fill justify="center" style={{ backgroundColor: palette.canvas, padding: spacing.gutter }}>
-      <EmptyState icon={ICONS[state]} title={t(`deletion.${state}.title`)} message={t(`deletion.${state}.message`)}>
-        {phase === 'running' && <ActivityIndicator color={palette.action} aria-label={t('common.loading')} />}
+    <Column
+      fill
+      justify="center"
+      style={{ backgroundColor: palette.canvas, padding: spacing.gutter }}
+    >
+      <EmptyState
+        icon={ICONS[state]}
+        title={t(`deletion.${state}.title`)}
+        message={t(`deletion.${state}.message`)}
+      >
+        {phase === 'running' && (
+          <ActivityIndicator color={palette.action} aria-label={t('common.loading')} />
+        )}
         {phase === 'failed' && <AppButton label={t('common.retry')} onPress={onRetry} />}
         {/* A started deletion must finish first, or the next launch would erase new records. */}
-        {phase === 'failed' && !isErasing && <AppButton label={t('common.cancel')} variant="tonal" onPress={onClose} />}
+        {phase === 'failed' && !isErasing && (
+          <AppButton label={t('common.cancel')} variant="tonal" onPress={onClose} />
+        )}
         {phase === 'done' && <AppButton label={t('common.done')} onPress={onClose} />}
       </EmptyState>
     </Column>

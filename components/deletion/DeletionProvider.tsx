@@ -53,7 +53,13 @@ export function DeletionProvider({ children }: PropsWithChildren) {
   };
 
   if (phase) {
-    return <DeletionOutcome phase={phase} onRetry={() => setPhase('running')} onClose={() => setPhase(null)} />;
+    return (
+      <DeletionOutcome
+        phase={phase}
+        onRetry={() => setPhase('running')}
+        onClose={() => setPhase(null)}
+      />
+    );
   }
   return <DeletionContext value={requestDeletion}>{children}</DeletionContext>;
 }

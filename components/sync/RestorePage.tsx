@@ -47,11 +47,20 @@ function RestoreOffer({ decision }: { decision: SyncDecision }) {
     </>
   );
   return (
-    <OnboardingPage title={t('sync.restore.title')} subtitle={t('sync.restore.subtitle')} footer={footer}>
+    <OnboardingPage
+      title={t('sync.restore.title')}
+      subtitle={t('sync.restore.subtitle')}
+      footer={footer}
+    >
       <KeelMark height={ARTWORK_HEIGHT} />
       <Column>
         {RESTORED_CONTENT.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`sync.restore.${name}`)} subtitle={t(`sync.restore.${name}Hint`)} />
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`sync.restore.${name}`)}
+            subtitle={t(`sync.restore.${name}Hint`)}
+          />
         ))}
       </Column>
     </OnboardingPage>
@@ -69,12 +78,18 @@ export function RestorePage() {
     <DecisionButtons decision={decision} />
   ) : (
     <>
-      {isStopped && <AppButton label={t('common.retry')} isBusy={isRunning} onPress={() => engine.sync()} />}
+      {isStopped && (
+        <AppButton label={t('common.retry')} isBusy={isRunning} onPress={() => engine.sync()} />
+      )}
       <DeclineButton />
     </>
   );
   return (
-    <OnboardingPage title={t('sync.restore.progressTitle')} subtitle={t('sync.restore.progressSubtitle')} footer={footer}>
+    <OnboardingPage
+      title={t('sync.restore.progressTitle')}
+      subtitle={t('sync.restore.progressSubtitle')}
+      footer={footer}
+    >
       <KeelMark height={ARTWORK_HEIGHT} />
       {isStopped ? (
         <Notice

@@ -11,7 +11,7 @@ import { spacing } from '@/lib/theme/tokens';
 export function SyncProgressBar({ progress }: { progress: SyncProgress | null }) {
   const palette = usePalette();
   const label = progress
-    ? t(`sync.progress.${progress.stage}`, progress)
+    ? t(`sync.progress.${progress.stage}`, { ...progress, totalCount: progress.totalCount ?? 0 })
     : t('sync.restore.connecting');
   return (
     <Column gap="sm" accessible role="progressbar" aria-label={label}>

@@ -21,7 +21,11 @@ import { pendingDeletionsValue, syncLinkValue } from '@/lib/core/sync/syncState'
 import { t } from '@/lib/i18n';
 import { formatRelativeDate, formatTimeOfDay } from '@/lib/i18n/dates';
 
-const STATES_FIXED_IN_SETTINGS: SyncStateName[] = ['signedOut', 'accountUnavailable', 'storageFull'];
+const STATES_FIXED_IN_SETTINGS: SyncStateName[] = [
+  'signedOut',
+  'accountUnavailable',
+  'storageFull',
+];
 
 function formatSyncTime(time: number, today: string): string {
   const date = new Date(time);
@@ -84,7 +88,10 @@ function SyncDetails() {
             value={lastSyncedAt ? formatSyncTime(lastSyncedAt, today) : t('sync.neverSynced')}
           />
           {isEnabled && (
-            <ListRow title={t('sync.pending')} value={t('sync.pendingCount', { count: pendingCount })} />
+            <ListRow
+              title={t('sync.pending')}
+              value={t('sync.pendingCount', { count: pendingCount })}
+            />
           )}
           {pendingDeletions.length > 0 && (
             <ListRow title={t('sync.pendingDeletion')} subtitle={t('sync.pendingDeletionHint')} />

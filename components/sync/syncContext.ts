@@ -17,7 +17,13 @@ export function useSyncEngine(): SyncEngine {
 /** The one state that the screens show. */
 export type SyncStateName = 'off' | 'syncing' | 'upToDate' | SyncProblem | SyncDecision['kind'];
 
-function toStateName({ decision, problem, progress, isRunning, hasRun }: SyncStatus): SyncStateName {
+function toStateName({
+  decision,
+  problem,
+  progress,
+  isRunning,
+  hasRun,
+}: SyncStatus): SyncStateName {
   if (decision) return decision.kind;
   // A retry keeps showing its problem until it makes progress.
   if (problem && !progress) return problem;

@@ -1,3 +1,9 @@
+import { toLocalDate } from '@/lib/core/model/localDate';
+import { parseDeviceValue } from '@/lib/core/store/deviceValue';
+import { decodeEnvelope, getDeviceValueKey } from '@/lib/core/store/storageFormat';
+import { syncLinkValue } from '@/lib/core/sync/syncState';
+import { toMarkerRecord } from '@/lib/core/sync/zone';
+
 import { StandInCloudServer } from './cloudServer';
 import { STAND_IN_ACCOUNT_ID as accountId, StandInCloudSync } from './cloudSync';
 import type { StandInOptions } from './options';
@@ -5,11 +11,6 @@ import { SyncDevice } from './syncDevice';
 
 import { generateHistory, saveDrafts } from '@/dev/demo/history';
 import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
-import { toLocalDate } from '@/lib/core/model/localDate';
-import { parseDeviceValue } from '@/lib/core/store/deviceValue';
-import { decodeEnvelope, getDeviceValueKey } from '@/lib/core/store/storageFormat';
-import { syncLinkValue } from '@/lib/core/sync/syncState';
-import { toMarkerRecord } from '@/lib/core/sync/zone';
 
 type Scenario = (cloud: StandInCloudSync, options: StandInOptions) => unknown;
 
@@ -63,7 +64,9 @@ export function createScenarioCloud(options: StandInOptions): StandInCloudSync {
 
   let setup: Promise<unknown> | undefined;
   cloud.interceptCall = async (name, perform) => {
-    setup ??= recreateLinkedZone(cloud.server, options).then(() => SCENARIOS[scenarioName]?.(cloud, options));
+    setup ??= recreateLinkedZone(cloud.server, options).then(() =>
+      SCENARIOS[scenarioName]?.(cloud, options),
+    );
     await setup;
     const isTransfer = name === 'pullChanges' || name === 'pushRecords';
     if (latencyMs > 0 && isTransfer) await new Promise((resolve) => setTimeout(resolve, latencyMs));

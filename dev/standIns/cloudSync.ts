@@ -1,8 +1,8 @@
-import { StandInCloudServer } from './cloudServer';
-
 import { CloudError, type CloudFailure } from '@/lib/core/services/cloudError';
 import type { CloudAccount, CloudSync, PushRequest } from '@/lib/core/services/cloudSync';
 import type { NativeCallName } from '@/modules/cloud-sync';
+
+import { StandInCloudServer } from './cloudServer';
 
 export const STAND_IN_ACCOUNT_ID = 'first-account';
 

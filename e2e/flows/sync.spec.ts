@@ -1,6 +1,6 @@
 import { acceptTerms, logWeight } from '../support/dailyLoop';
 import { expect, getButton, openPreview, test } from '../support/fixtures';
-import { confirmDeletion, relaunchAfterSync } from '../support/sync';
+import { completeFirstSync, confirmDeletion, openFromMe } from '../support/sync';
 
 test('a fresh install continues with the data in iCloud', async ({ page }) => {
   await openPreview(page, '/', { icloud: 'hasData' });
@@ -9,7 +9,8 @@ test('a fresh install continues with the data in iCloud', async ({ page }) => {
 });
 
 test('a weight logged offline is uploaded when the connection returns', async ({ page }) => {
-  await relaunchAfterSync(page, '/');
+  await completeFirstSync(page);
+  await openPreview(page, '/');
   await page.context().setOffline(true);
   await logWeight(page, '70.4');
   await page.getByRole('tab', { name: 'Me' }).click();
@@ -20,8 +21,8 @@ test('a weight logged offline is uploaded when the connection returns', async ({
 });
 
 test('after deleting all data, a new onboarding ends on an empty Today', async ({ page }) => {
-  await relaunchAfterSync(page, '/me');
-  await page.getByText('Delete all data').click();
+  await completeFirstSync(page);
+  await openFromMe(page, 'Delete all data');
   await confirmDeletion(page);
   await getButton(page, 'Done').click();
   await acceptTerms(page);

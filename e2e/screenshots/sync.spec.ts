@@ -1,10 +1,9 @@
 import { getButton, openPreview, test } from '../support/fixtures';
-import { confirmDeletion, relaunchAfterSync } from '../support/sync';
+import { completeFirstSync, confirmDeletion, openFromMe } from '../support/sync';
 
 test('sync states', async ({ page, capture }) => {
   test.slow();
-  await relaunchAfterSync(page, '/me');
-  await page.getByText('iCloud sync').click();
+  await completeFirstSync(page);
   await capture('sync-upToDate');
   const titlesByScenario = {
     signedOut: 'Sync off',
@@ -15,37 +14,43 @@ test('sync states', async ({ page, capture }) => {
     removed: 'No longer in iCloud',
     misconfigured: 'Sync is not working',
     failing: 'Sync did not finish',
-    unsupported: 'Your data stays on this phone',
     full: 'iCloud is full',
     busy: 'iCloud is busy',
     newerVersion: 'Update Evenkeel',
   };
   for (const [icloud, title] of Object.entries(titlesByScenario)) {
-    await openPreview(page, '/sync', { icloud });
+    await openFromMe(page, 'iCloud sync', { icloud });
     await page.getByRole('heading', { name: title }).waitFor();
     await capture(`sync-${icloud}`);
   }
-  await openPreview(page, '/sync', { icloud: '', offline: 'true' });
+  await openFromMe(page, 'iCloud sync', { icloud: '', offline: 'true' });
   await capture('sync-offline');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
   await capture('sync-off');
 });
 
+test('a build without sync', async ({ page, capture }) => {
+  await page.goto('/sync?demo=empty&icloud=unsupported');
+  await page.getByText('Your data stays on this phone').waitFor();
+  await capture('sync-unsupported');
+});
+
 test('first sync', async ({ page, capture }) => {
-  await openPreview(page, '/sync', { demo: 'stable', icloudLatency: '1500' });
+  await openFromMe(page, 'iCloud sync', { demo: 'stable', icloudLatency: '3000' });
   await page.getByText(/^200 of/).waitFor();
   await capture('sync-uploading');
 });
 
 test('existing iCloud data after onboarding', async ({ page, capture }) => {
-  await openPreview(page, '/sync', { demo: 'empty', icloud: 'hasData' });
+  await openFromMe(page, 'iCloud sync', { demo: 'empty', icloud: 'hasData' });
   await capture('sync-existingData');
   await getButton(page, 'Combine and sync').click();
   await capture('sync-existingData-confirmation');
 });
 
 test('banners', async ({ page, capture }) => {
-  await relaunchAfterSync(page, '/', { icloud: 'signedOut' });
+  await completeFirstSync(page);
+  await openPreview(page, '/', { icloud: 'signedOut' });
   await getButton(page, 'See details').scrollIntoViewIfNeeded();
   await capture('sync-banner-signedOut');
   await openPreview(page, '/', { icloud: 'deletedElsewhere' });
@@ -69,8 +74,8 @@ test('restore', async ({ page, capture }) => {
 });
 
 test('deletion', async ({ page, capture }) => {
-  await relaunchAfterSync(page, '/me');
-  await page.getByText('Delete all data').click();
+  await completeFirstSync(page);
+  await openFromMe(page, 'Delete all data');
   await capture('deletion');
   await confirmDeletion(page);
   await page.getByText('Your data is deleted').waitFor();
@@ -78,14 +83,16 @@ test('deletion', async ({ page, capture }) => {
 });
 
 test('deletion offline', async ({ page, capture }) => {
-  await relaunchAfterSync(page, '/delete-data', { offline: 'true' });
+  await completeFirstSync(page);
+  await openFromMe(page, 'Delete all data', { offline: 'true' });
   await capture('deletion-offline');
   await confirmDeletion(page);
   await capture('deletion-waiting');
 });
 
 test('deletion failure', async ({ page, capture }) => {
-  await relaunchAfterSync(page, '/delete-data', { storageFailure: 'write' });
+  await completeFirstSync(page);
+  await openFromMe(page, 'Delete all data', { storageFailure: 'write' });
   await confirmDeletion(page);
   await capture('deletion-failed');
 });

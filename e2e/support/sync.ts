@@ -1,10 +1,15 @@
 import { getButton, openPreview } from './fixtures';
 
-/** Syncs the stable demo, then launches again at `path` with `controls`. */
-export async function relaunchAfterSync(page, path, controls = {}) {
-  await openPreview(page, '/sync', { demo: 'stable' });
-  await page.getByText('Up to date').waitFor();
-  await openPreview(page, path, controls);
+/** Launches the preview with `controls` and opens the row `rowTitle` of Me. */
+export async function openFromMe(page, rowTitle, controls = {}) {
+  await openPreview(page, '/me', controls);
+  await page.getByText(rowTitle).click();
+}
+
+/** Syncs the stable demo, which links the phone for the launches that follow. */
+export async function completeFirstSync(page) {
+  await openFromMe(page, 'iCloud sync', { demo: 'stable' });
+  await page.getByRole('heading', { name: 'Up to date' }).waitFor();
 }
 
 export async function confirmDeletion(page) {

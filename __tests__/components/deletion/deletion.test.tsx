@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, readCollections, renderApp } from '@/__tests__/support/renderApp';
 import { STAND_IN_ACCOUNT_ID } from '@/dev/standIns/cloudSync';
 
-const openScreen = (controls = {}) => renderApp({ path: '/delete-data', demo: 'oneMonth', controls });
+const openScreen = (controls = {}) =>
+  renderApp({ path: '/delete-data', demo: 'oneMonth', controls });
 
 async function confirmDeletion() {
   await pressControl('Delete all data');

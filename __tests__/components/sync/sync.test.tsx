@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { advanceTime, pressControl, readCollections, renderApp, setSwitch } from '@/__tests__/support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  readCollections,
+  renderApp,
+  setSwitch,
+} from '@/__tests__/support/renderApp';
 import { STAND_IN_ACCOUNT_ID } from '@/dev/standIns/cloudSync';
 
 /** Syncs once, then launches again on the same storage with the scenario `icloud`. */
@@ -80,7 +86,8 @@ describe('triggers', () => {
     jest.mocked(AppState.addEventListener).mockClear();
     const { services } = await renderApp();
     const getAccount = jest.spyOn(services.cloudSync, 'getAccount');
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener('active');
     await advanceTime();
     expect(getAccount).toHaveBeenCalledTimes(1);
   });
@@ -91,7 +98,9 @@ describe('triggers', () => {
       listeners.push(listener);
       return () => undefined;
     };
-    const { services } = await renderApp({ services: { connectivity: { isOnline: () => true, subscribe } } });
+    const { services } = await renderApp({
+      services: { connectivity: { isOnline: () => true, subscribe } },
+    });
     const getAccount = jest.spyOn(services.cloudSync, 'getAccount');
     for (const listener of listeners) listener(true);
     await advanceTime();
@@ -100,7 +109,8 @@ describe('triggers', () => {
 });
 
 describe('a fresh install with data in iCloud', () => {
-  const launchFresh = (controls = {}) => renderApp({ demo: null, controls: { icloud: 'hasData', ...controls } });
+  const launchFresh = (controls = {}) =>
+    renderApp({ demo: null, controls: { icloud: 'hasData', ...controls } });
 
   it('opens the app on the restored records', async () => {
     const { storage } = await launchFresh();

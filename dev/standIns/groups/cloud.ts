@@ -1,9 +1,8 @@
-
+import type { CloudServices } from '@/lib/core/services/groups/cloud';
+import { loadNativeCloudSync } from '@/modules/cloud-sync';
 
 import { createScenarioCloud } from '@/dev/standIns/cloudScenarios';
 import type { StandInOptions } from '@/dev/standIns/options';
-import type { CloudServices } from '@/lib/core/services/groups/cloud';
-import { loadNativeCloudSync } from '@/modules/cloud-sync';
 
 export function createCloudStandIns(options: StandInOptions): CloudServices {
   return { cloudSync: createScenarioCloud(options) };

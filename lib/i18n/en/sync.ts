@@ -18,7 +18,8 @@ export const sync = {
     'Your records and photos are copied, encrypted, to a private area of your own iCloud account. They never reach Evenkeel’s servers. Turning sync off leaves that copy in place; Delete all data removes it.',
   unsupported: {
     title: 'Your data stays on this phone',
-    message: 'This version of Evenkeel does not sync with iCloud. You can export your records from Me.',
+    message:
+      'This version of Evenkeel does not sync with iCloud. You can export your records from Me.',
   },
   progress: {
     downloading: '{{completedCount, number}} records downloaded so far',
@@ -30,7 +31,10 @@ export const sync = {
       title: 'Up to date',
       message: 'Your records and photos are on this phone and in your iCloud.',
     },
-    syncing: { title: 'Syncing', message: 'You can keep using the app, or leave and carry on later.' },
+    syncing: {
+      title: 'Syncing',
+      message: 'You can keep using the app, or leave and carry on later.',
+    },
     off: { title: 'Sync off', message: 'New records and photos stay on this phone.' },
     signedOut: {
       title: 'Sync off',
@@ -44,7 +48,8 @@ export const sync = {
     },
     accountUnavailable: {
       title: 'iCloud is not ready',
-      message: 'Your Apple Account may need your attention in Settings. Sync resumes when it is ready.',
+      message:
+        'Your Apple Account may need your attention in Settings. Sync resumes when it is ready.',
     },
     offline: { title: 'You’re offline', message: 'Sync resumes when you are back online.' },
     storageFull: {
@@ -84,8 +89,7 @@ export const sync = {
     },
     uploadAgain: {
       title: 'No longer in iCloud',
-      message:
-        'This phone’s data was removed from iCloud. It is uploaded again only if you agree.',
+      message: 'This phone’s data was removed from iCloud. It is uploaded again only if you agree.',
     },
   },
   accept: {

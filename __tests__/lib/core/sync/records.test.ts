@@ -110,7 +110,10 @@ describe('a record from a newer version', () => {
     await saveWeight(phone, 70);
     await phone.engine.sync();
     const { name, changeTag } = server.listRecords(accountId).at(-1);
-    server.pushRecords({ accountId, records: [{ name, expectedTag: changeTag, payload: '{"version":2}' }] });
+    server.pushRecords({
+      accountId,
+      records: [{ name, expectedTag: changeTag, payload: '{"version":2}' }],
+    });
     await phone.engine.sync();
     return { server, phone };
   }
