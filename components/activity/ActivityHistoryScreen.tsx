@@ -23,7 +23,7 @@ import type { ActivityLog } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
-import { formatRelativeDate, formatShortDate } from '@/lib/i18n/dates';
+import { formatFullDate, formatRelativeDate } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
 
 function ActivityRow({ activity }: { activity: ActivityLog }) {
@@ -45,7 +45,7 @@ function WeekGroup({ weekStart, activities }: ActivityWeek) {
   const title =
     weekStart === getWeekStart(today)
       ? t('workouts.history.thisWeek')
-      : t('workouts.history.weekOf', { date: formatShortDate(weekStart, today) });
+      : t('workouts.history.weekOf', { date: formatFullDate(weekStart) });
   const total = t('workouts.history.weekTotal', {
     total: sumMinutes(activities),
     target: WEEKLY_TARGET_MINUTES,

@@ -38,10 +38,7 @@ type Props = {
   onEnd(): void;
 };
 
-function describeOrder(interval: PlaybackInterval, nextExerciseId?: ExerciseId): string {
-  if (interval.kind === 'rest') {
-    return t(interval.exerciseIndex === 0 ? 'workouts.player.first' : 'workouts.player.upNext');
-  }
+function describeNext(nextExerciseId?: ExerciseId): string {
   return nextExerciseId
     ? t('workouts.player.then', { name: EXERCISES[nextExerciseId].name })
     : t('workouts.player.last');
@@ -114,11 +111,18 @@ export function PlayerView({ onCommand, ...props }: Props) {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.gutter, styles.body]}>
         <ExerciseDemo exerciseId={exerciseId} size={demoSize} isPaused={isPaused} />
         <Column gap="xxs" justify="center" style={{ flexGrow: 1 }}>
+          {interval.kind === 'rest' && (
+            <AppText variant="label" color="action" align="center">
+              {t(interval.exerciseIndex === 0 ? 'workouts.player.first' : 'workouts.player.upNext')}
+            </AppText>
+          )}
           <AppText role="heading" variant="title" align="center">
             {name}
           </AppText>
           <AppText align="center">{cue}</AppText>
-          <HintText align="center">{describeOrder(interval, nextExerciseId)}</HintText>
+          {interval.kind === 'work' && (
+            <HintText align="center">{describeNext(nextExerciseId)}</HintText>
+          )}
         </Column>
         <Row justify="space-evenly">
           <IconButton

@@ -25,6 +25,7 @@ import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
 
 const COVER_SIZE = 148;
+const PREVIEW_EXERCISE_COUNT = 3;
 const PARTS = ['warmUp', 'circuit', 'coolDown'] as const;
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -87,6 +88,19 @@ function WorkoutParts({ workout }: { workout: Workout }) {
   ));
 }
 
+function CircuitPreview({ workout }: { workout: Workout }) {
+  return (
+    <Row align="flex-start">
+      {workout.circuit.slice(0, PREVIEW_EXERCISE_COUNT).map((id) => (
+        <Column key={id} fill gap="xs">
+          <ExercisePoster exerciseId={id} />
+          <HintText align="center">{EXERCISES[id].name}</HintText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 /** Route parameter: `id` of the workout. */
 export function WorkoutDetailScreen() {
   const workout = useRouteWorkout();
@@ -104,7 +118,7 @@ export function WorkoutDetailScreen() {
     <StackPage title={workout.title} footer={!isLocked && startButton}>
       <WorkoutOverview workout={workout} />
       {isLocked ? (
-        <PremiumGate feature="workouts" />
+        <PremiumGate feature="workouts" preview={<CircuitPreview workout={workout} />} />
       ) : (
         <>
           <HintText>{t('workouts.detail.caution')}</HintText>

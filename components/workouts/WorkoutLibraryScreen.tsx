@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExercisePoster } from './ExercisePoster';
 import { useIsWorkoutLocked } from './workoutAccess';
@@ -49,11 +49,11 @@ export function WorkoutLibraryScreen() {
     <StackPage title={t('workouts.library.title')} subtitle={t('workouts.library.subtitle')}>
       {WORKOUT_LEVELS.map((level) => (
         <Section key={level} title={t(`workouts.level.${level}`)} gap="md">
-          <Row wrap gap="none" align="flex-start" justify="space-between" style={styles.grid}>
+          <View style={styles.grid}>
             {WORKOUTS.filter((workout) => workout.level === level).map((workout) => (
               <WorkoutTile key={workout.id} workout={workout} />
             ))}
-          </Row>
+          </View>
         </Section>
       ))}
     </StackPage>
@@ -61,6 +61,11 @@ export function WorkoutLibraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg },
-  tile: { width: '48%', gap: spacing.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.lg,
+  },
+  tile: { width: '48%', gap: spacing.sm, justifyContent: 'flex-start' },
 });

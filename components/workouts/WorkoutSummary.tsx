@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ExercisePoster } from './ExercisePoster';
@@ -20,7 +21,7 @@ import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
 
-const ARTWORK_SIZE = 200;
+const ARTWORK_HEIGHT_FRACTION = 0.3;
 
 type Props = { workout: Workout; date: LocalDate; minutes: number; isComplete: boolean };
 
@@ -32,6 +33,7 @@ function describeLog(minutes: number, isLogged: boolean): string {
 /** Logs the workout when it appears. After a failed write it offers a retry. */
 export function WorkoutSummary({ workout, date, minutes, isComplete }: Props) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const store = useRecordStore();
   const { createId, haptics } = useServices();
   const { runWrite, isWriting, errorMessage } = useFormWrite();
@@ -80,7 +82,7 @@ export function WorkoutSummary({ workout, date, minutes, isComplete }: Props) {
       <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
         <ExercisePoster
           exerciseId={isComplete && minutes > 0 ? 'stepJack' : workout.coverExerciseId}
-          size={ARTWORK_SIZE}
+          size={Math.round(height * ARTWORK_HEIGHT_FRACTION)}
         />
         <AppText role="status" variant="heading" align="center">
           {describeLog(minutes, isLogged)}

@@ -12,7 +12,8 @@ for (const demo of ['empty', 'stable']) {
 }
 
 test('walk sheet', async ({ page, capture }) => {
-  await openPreview(page, '/activity', { demo: 'stable' });
+  await openPreview(page, '/habits', { demo: 'stable' });
+  await getButton(page, 'History').click();
   await page.getByRole('button', { name: /steps/ }).first().click();
   await capture('activity-edit');
   await getButton(page, 'Close').click();

@@ -4,7 +4,7 @@ export const workouts = {
   week: {
     title: 'Active this week',
     ofTarget: 'of {{target}} min',
-    empty: 'Walks and workouts both count, in chunks of any size.',
+    empty: 'Walks and workouts both count, however short.',
     remaining_one: '{{count}} minute to the weekly guideline.',
     remaining_other: '{{count}} minutes to the weekly guideline.',
     reached: 'You have reached the weekly guideline.',
@@ -50,7 +50,7 @@ export const workouts = {
     rounds_other: '{{count}} rounds',
     start: 'Start workout',
     caution:
-      'Move at a pace that lets you talk. Stop if you feel pain, dizzy or short of breath. If you have a heart, joint or balance condition, or are pregnant, ask your clinician first.',
+      'Move at a pace that lets you talk. Stop if anything hurts or you feel dizzy or short of breath. If you have a heart, joint or balance condition, or are pregnant, ask your clinician first.',
   },
   exercise: {
     easier: 'Make it easier',
