@@ -18,7 +18,9 @@ import { useServices } from '@/lib/core/services/context';
 import { useDeviceValue, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
-import { radii } from '@/lib/theme/tokens';
+import { radii, spacing } from '@/lib/theme/tokens';
+
+const COUNTDOWN_SIZE = 88;
 
 /** Stored photos are never mirrored, so the guide is flipped to match the front camera's preview. */
 function GuideOverlay({ photo, isMirrored }: { photo: ProgressPhoto; isMirrored: boolean }) {
@@ -105,10 +107,10 @@ const styles = StyleSheet.create({
   // In a corner, so that it can be read from across the room without hiding the pose.
   countdown: {
     position: 'absolute',
-    top: 12,
-    right: 12,
-    width: 88,
-    height: 88,
+    top: spacing.md,
+    right: spacing.md,
+    width: COUNTDOWN_SIZE,
+    height: COUNTDOWN_SIZE,
     borderRadius: radii.pill,
   },
 });

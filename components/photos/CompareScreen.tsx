@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -73,6 +73,8 @@ function Comparison({ photos, pair, onSelect }: ComparisonProps) {
   );
   return (
     <Column gap="md">
+      {/* On iOS 26 a drag anywhere goes back, which would compete with the slider. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ComparisonSummary beforeDate={pair.before.date} afterDate={pair.after.date} />
       {layout === 'slider' ? (
         <CompareSlider {...pair} height={sliderHeight} />

@@ -43,7 +43,7 @@ export function ComparisonSummary({ beforeDate, afterDate }: Props) {
       {hasChange && (
         <HeroFigure
           value={formatChange(beforeWeight.value, afterWeight.value, unit)}
-          unit={getUnitSymbol('weight', unit)}
+          unit={t('photos.compare.changeUnit', { unit: getUnitSymbol('weight', unit) })}
         />
       )}
       <AppText variant={hasChange ? 'body' : 'heading'}>

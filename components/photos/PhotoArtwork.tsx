@@ -1,6 +1,7 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { usePalette } from '@/lib/theme/palette';
+import { spacing } from '@/lib/theme/tokens';
 
 const ARTWORK_HEIGHT = 170;
 
@@ -24,7 +25,13 @@ function PhotoPrint({ transform, fill, figureOpacity }: PrintProps) {
 export function PhotoArtwork({ hasLock = false }: { hasLock?: boolean }) {
   const palette = usePalette();
   return (
-    <Svg width="100%" height={ARTWORK_HEIGHT} viewBox="0 0 240 170" aria-hidden>
+    <Svg
+      width="100%"
+      height={ARTWORK_HEIGHT}
+      viewBox="0 0 240 170"
+      style={{ marginTop: spacing.lg }}
+      aria-hidden
+    >
       <PhotoPrint
         transform="translate(22 24) rotate(-8)"
         fill={palette.inputFill}

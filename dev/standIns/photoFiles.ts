@@ -2,7 +2,6 @@ import type { PhotoFiles } from '@/lib/core/services/photoFiles';
 
 import type { StandInOptions } from './options';
 
-
 const KEY_PREFIX = 'preview/photoFiles/';
 
 /**

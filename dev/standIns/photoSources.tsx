@@ -7,7 +7,6 @@ import { Image, StyleSheet } from 'react-native';
 import type { StandInOptions } from './options';
 import { drawSamplePicture } from './samplePicture';
 
-
 const SAMPLE_INTERVAL_DAYS = 28;
 const CAMERA_PICTURE_URI = drawSamplePicture(0, 101);
 

@@ -1,9 +1,9 @@
-import { expect, getButton, openPreview, test } from '../support/fixtures';
-import { getTiles, openSamplePhotos, setVisibility } from '../support/photos';
+import { expect, getButton, test } from '../support/fixtures';
+import { getTiles, openPhotoRoute, openSamplePhotos, setVisibility } from '../support/photos';
 
 for (const biometrics of ['pending', 'cancelled', 'failed', 'notSetUp']) {
   test(`photo lock, ${biometrics}`, async ({ page, capture }) => {
-    await openPreview(page, '/photos', { demo: 'empty', biometrics });
+    await openPhotoRoute(page, '/photos', { demo: 'empty', biometrics });
     await capture(`photos-lock-${biometrics}`);
   });
 }
@@ -29,7 +29,7 @@ test('photo grid, viewer and editor', async ({ page, capture }) => {
 });
 
 test('photo compare', async ({ page, capture }) => {
-  await openSamplePhotos(page, { premium: 'true' });
+  await openSamplePhotos(page, { premium: 'true', demo: 'regaining', libraryPhotos: '3' });
   await getButton(page, 'Compare').click();
   await capture('photos-compare');
   await page.getByRole('radio', { name: /^After/ }).click();
@@ -53,7 +53,7 @@ test('photo camera, and compare without Premium', async ({ page, capture }) => {
 
 for (const camera of ['denied', 'unavailable']) {
   test(`photo camera, ${camera}`, async ({ page, capture }) => {
-    await openPreview(page, '/photos/camera', { demo: 'empty', camera });
+    await openPhotoRoute(page, '/photos/camera', { demo: 'empty', camera });
     await capture(`photos-camera-${camera}`);
   });
 }
@@ -66,20 +66,29 @@ test('photos not yet downloaded', async ({ page, capture }) => {
 });
 
 test('photo deleted elsewhere', async ({ page, capture }) => {
-  await openPreview(page, '/photos/view', { demo: 'empty', id: 'deleted' });
+  await openPhotoRoute(page, '/photos/view', { demo: 'empty', id: 'deleted' });
   await capture('photos-viewer-deleted');
 });
 
 test('photo compare with too few photos', async ({ page, capture }) => {
-  await openPreview(page, '/photos/compare', { demo: 'empty', premium: 'true' });
+  await openPhotoRoute(page, '/photos/compare', { demo: 'empty', premium: 'true' });
   await capture('photos-compare-empty');
 });
 
 test.describe('failures', () => {
-  test.use({ expectedConsoleError: /photos\.import/ });
+  test.use({ expectedConsoleError: /photos\.(import|load|capture)/ });
+
+  test('unreadable photo and failed capture', async ({ page, capture }) => {
+    await openSamplePhotos(page, { photoFiles: 'unreadable', libraryPhotos: '2', camera: 'error' });
+    await capture('photos-grid-unreadable');
+    await getButton(page, 'Take photo').click();
+    await getButton(page, 'Take photo').last().click();
+    await page.getByText(/could not be taken/).waitFor();
+    await capture('photos-camera-failed');
+  });
 
   test('photo first use and failed import', async ({ page, capture }) => {
-    await openPreview(page, '/photos', { demo: 'empty', photoFiles: 'full' });
+    await openPhotoRoute(page, '/photos', { demo: 'empty', photoFiles: 'full' });
     await capture('photos-empty');
     await getButton(page, 'From library').click();
     await capture('photos-import-failed');
