@@ -22,7 +22,6 @@ export function createStandInPhotoFiles(
   const photoFiles: PhotoFiles = {
     getUri,
     hasFile: async (localFileName) => (await storage.getItem(getUri(localFileName))) !== null,
-    listFileNames: async () => (await listKeys()).map((key) => key.slice(KEY_PREFIX.length)),
     async loadImageUri(localFileName) {
       if (scenario === 'unreadable') throw new Error('Injected image failure');
       return scenario === 'missing' ? null : storage.getItem(getUri(localFileName));

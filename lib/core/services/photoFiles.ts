@@ -8,7 +8,6 @@ export interface PhotoFiles {
   /** Returns the `file://` URI of `localFileName`, whether or not the file exists yet. */
   getUri(localFileName: string): string;
   hasFile(localFileName: string): Promise<boolean>;
-  listFileNames(): Promise<string[]>;
   /** Resolves to a URI for an `Image`, or to null if the file is absent. Creates the thumbnail. */
   loadImageUri(localFileName: string, size: ImageSize): Promise<string | null>;
   /** Stores the pixels of `sourceUri`, without its metadata, as `localFileName`. */
@@ -104,10 +103,6 @@ export function createDevicePhotoFiles(): PhotoFiles {
   return {
     getUri: (localFileName) => getFile(localFileName, 'full').uri,
     hasFile: async (localFileName) => getFile(localFileName, 'full').exists,
-    async listFileNames() {
-      const directory = getDirectory('full');
-      return directory.exists ? directory.list().map(({ name }) => name) : [];
-    },
     async loadImageUri(localFileName, size) {
       const file = getFile(localFileName, size);
       if (file.exists) return file.uri;

@@ -41,34 +41,34 @@ test('a failed record write leaves no file', async () => {
   const phone = await launch();
   jest.spyOn(phone.store, 'saveRecord').mockRejectedValue(new Error('disk full'));
   await expect(addPhoto(phone, 'source', DATE)).rejects.toThrow('disk full');
-  expect(await phone.photoFiles.listFileNames()).toEqual([]);
+  expect(await phone.photoFiles.hasFile('photo.jpg')).toBe(false);
 });
 
 test('cleanup deletes the file of an addition interrupted before its record', async () => {
   const phone = await launch();
   await interruptAt(phone.store, 'saveRecord', () => addPhoto(phone, 'source', DATE));
-  expect(await (await relaunchAndClean(phone)).photoFiles.listFileNames()).toEqual([]);
+  expect(await (await relaunchAndClean(phone)).photoFiles.hasFile('photo.jpg')).toBe(false);
 });
 
 test('cleanup deletes the file of a deletion interrupted after its record', async () => {
   const phone = await launch();
   await addPhoto(phone, 'source', DATE);
   await interruptAt(phone.photoFiles, 'deleteFile', () => deletePhoto(phone, listPhotos(phone)[0]));
-  expect(await (await relaunchAndClean(phone)).photoFiles.listFileNames()).toEqual([]);
+  expect(await (await relaunchAndClean(phone)).photoFiles.hasFile('photo.jpg')).toBe(false);
 });
 
 test('cleanup keeps the file of a deletion interrupted before its record', async () => {
   const phone = await launch();
   await addPhoto(phone, 'source', DATE);
   await interruptAt(phone.store, 'deleteRecords', () => deletePhoto(phone, listPhotos(phone)[0]));
-  expect(await (await relaunchAndClean(phone)).photoFiles.listFileNames()).toEqual(['photo.jpg']);
+  expect(await (await relaunchAndClean(phone)).photoFiles.hasFile('photo.jpg')).toBe(true);
 });
 
 test('cleanup keeps a file whose record is merely absent', async () => {
   const phone = await launch();
   await phone.photoFiles.importImage('source', 'restored.jpg');
   await deleteLeftoverFiles(phone);
-  expect(await phone.photoFiles.listFileNames()).toEqual(['restored.jpg']);
+  expect(await phone.photoFiles.hasFile('restored.jpg')).toBe(true);
 });
 
 test('cleanup deletes cached copies', async () => {
