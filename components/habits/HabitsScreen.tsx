@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { BadgeShelf } from './BadgeShelf';
 import { MilestoneList } from './MilestoneList';
 import { StreakCards } from './StreakCards';
+import { StreakSummary } from './StreakSummary';
 import { useHabitSummary } from './useHabitSummary';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
@@ -25,6 +26,7 @@ export function HabitsScreen() {
         />
       }
     >
+      {summary.weekStreak && <StreakSummary />}
       <StreakCards summary={summary} />
       <BadgeShelf badges={summary.badges} />
       <ActivitySection />

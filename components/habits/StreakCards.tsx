@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { Circle } from 'react-native-progress';
 
 import { canStartComeback } from './streakText';
 
-import { AppText, HintText } from '@/components/ui/AppText';
+import { ProgressRing } from '@/components/activity/ProgressRing';
+import { AppText } from '@/components/ui/AppText';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { BADGE_TARGETS, findNextStreakTarget } from '@/lib/core/insights/badges';
@@ -13,7 +13,6 @@ import { findRepairDay, type Streak } from '@/lib/core/insights/streak';
 import { fromDayNumber } from '@/lib/core/model/localDate';
 import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
-import { usePalette } from '@/lib/theme/palette';
 import { spacing } from '@/lib/theme/tokens';
 
 const RING_SIZE = 104;
@@ -22,7 +21,6 @@ type CardProps = { title: string; streak: Streak; target: number | null; hint: s
 
 /** The ring fills toward `target`, and is full without one. */
 function StreakCard({ title, streak: { current, best }, target, hint }: CardProps) {
-  const palette = usePalette();
   const days = t('habits.dayCount', { count: current });
   return (
     <Surface
@@ -34,26 +32,14 @@ function StreakCard({ title, streak: { current, best }, target, hint }: CardProp
       gap="md"
       style={styles.card}
     >
-      <Column>
-        <Circle
-          animated={false}
-          size={RING_SIZE}
-          thickness={8}
-          borderWidth={0}
-          strokeCap={current > 0 ? 'round' : 'butt'}
-          progress={target === null ? 1 : Math.min(1, current / target)}
-          color={palette.action}
-          unfilledColor={palette.inputFill}
-        />
-        <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-          <AppText variant="title" maxFontSizeMultiplier={1.1}>
-            {current}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.1}>
-            {t('habits.cards.dayUnit', { count: current })}
-          </AppText>
-        </Column>
-      </Column>
+      <ProgressRing size={RING_SIZE} progress={target === null ? 1 : current / target}>
+        <AppText variant={current < 1000 ? 'title' : 'heading'} maxFontSizeMultiplier={1.1}>
+          {current}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.1}>
+          {t('habits.cards.dayUnit', { count: current })}
+        </AppText>
+      </ProgressRing>
       <Column gap="xxs">
         <AppText variant="label" align="center">
           {title}
@@ -82,7 +68,7 @@ function describeComeback(summary: HabitSummary): string {
   const target = BADGE_TARGETS.comeback;
   if (dayCount >= target) return t('habits.cards.comebackComplete');
   if (dayCount > 0) return t('habits.cards.nextTarget', { count: target - dayCount, target });
-  return t(canStartComeback(summary) ? 'habits.cards.comebackReady' : 'habits.cards.comebackIdle');
+  return t(canStartComeback(summary) ? 'habits.cards.firstLog' : 'habits.cards.comebackIdle');
 }
 
 function RepairRow({ summary: { loggedRuns, day } }: { summary: HabitSummary }) {
@@ -118,15 +104,7 @@ export function StreakCards({ summary }: { summary: HabitSummary }) {
           hint={describeComeback(summary)}
         />
       </Row>
-      {weekStreak ? (
-        <ListRow
-          icon="calendar-outline"
-          title={t('habits.streak.weeks', { count: weekStreak.current })}
-          trailing={<HintText>{t('habits.streak.best', { count: weekStreak.best })}</HintText>}
-        />
-      ) : (
-        <RepairRow summary={summary} />
-      )}
+      {!weekStreak && <RepairRow summary={summary} />}
     </Column>
   );
 }

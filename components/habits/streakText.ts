@@ -30,15 +30,18 @@ export function describeStreak(summary: HabitSummary): StreakText {
   }
 
   const isReturnDay = current === 1 && loggedRuns.length > 1;
-  const hint = isReturnDay ? t('habits.streak.returnHint', { count: current, best }) : undefined;
+  const hint = isReturnDay ? t('habits.streak.returnHint') : undefined;
   const remainingDays = BADGE_TARGETS.comeback - streaks.comeback.current;
   if (streaks.comeback.current === 0 || remainingDays <= 0) {
     return { title: t('habits.streak.days', { count: current }), detail, hint };
   }
+
+  const title = t('habits.streak.comebackDay', { count: current });
   const hasBadge = badges.some(({ code, earnedDay }) => code === 'comeback' && earnedDay !== null);
+  if (hasBadge) return { title, detail, hint };
   return {
-    title: t('habits.streak.comebackDay', { count: current }),
-    detail: hasBadge ? detail : t('habits.streak.remaining', { count: remainingDays }),
-    hint,
+    title,
+    detail: t('habits.streak.remaining', { count: remainingDays }),
+    hint: isReturnDay ? t('habits.streak.returnCounts', { count: current, best }) : undefined,
   };
 }

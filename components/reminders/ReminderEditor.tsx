@@ -109,6 +109,6 @@ export function ReminderEditor({ kind, reminder, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  schedule: { paddingVertical: spacing.md },
+  schedule: { paddingTop: spacing.md, paddingBottom: spacing.section },
   weekday: { width: sizes.touchTarget, alignItems: 'center', borderRadius: radii.pill },
 });

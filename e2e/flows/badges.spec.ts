@@ -33,7 +33,8 @@ test('a weight for the missed day repairs the streak', async ({ page }) => {
 });
 
 test('an edited reminder is kept after a reload', async ({ page }) => {
-  await openPreview(page, '/reminders', { demo: 'stable' });
+  await openPreview(page, '/habits', { demo: 'stable' });
+  await getButton(page, 'Reminders').click();
   await getButton(page, 'Turn on reminders').click();
   await page.getByRole('checkbox', { name: 'Weigh-in on Sunday' }).click();
   await page.getByRole('textbox', { name: 'Weigh-in time' }).fill('6:45 am');

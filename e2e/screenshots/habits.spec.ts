@@ -4,7 +4,7 @@ import { expect, getButton, openPreview, test } from '../support/fixtures';
 for (const demo of ['empty', 'stable', 'regaining', 'weekly', 'tenYears']) {
   test(`Habits, ${demo}`, async ({ page, capture }) => {
     await openPreview(page, '/habits', { demo });
-    await capture(`habits-${demo}`, { height: 1900 });
+    await capture(`habits-${demo}`, { height: 2200 });
   });
 }
 
@@ -13,7 +13,7 @@ test('badges', async ({ page, capture }) => {
   await getButton(page, 'Comeback badge, Earned').click();
   await capture('badge-earned');
   await getButton(page, 'Done').click();
-  await page.getByRole('button', { name: /One hundred badge/ }).click();
+  await page.getByRole('button', { name: /100 days badge/ }).click();
   await capture('badge-locked');
   await getButton(page, 'Done').click();
   await getButton(page, 'See all 9').click();
@@ -21,7 +21,8 @@ test('badges', async ({ page, capture }) => {
 });
 
 test('badges, all locked', async ({ page, capture }) => {
-  await openPreview(page, '/badges', { demo: 'empty' });
+  await openPreview(page, '/habits', { demo: 'empty' });
+  await getButton(page, 'See all 9').click();
   await capture('badges-locked', { height: 1200 });
 });
 

@@ -1,6 +1,6 @@
 import { type Badge, listBadges } from './badges';
 import { listMilestoneTracks, type MilestoneTrack } from './milestones';
-import { getLongestLength, getRunEnd, listRuns, type Run } from './runs';
+import { getLongestLength, getRunEnd, type Run } from './runs';
 import { type DailySeries, getMetricSeries } from './series';
 import {
   calculateWeekStreak,
@@ -29,21 +29,29 @@ const ROUTINE_WINDOW_DAYS = 28;
 const MAX_OCCASIONAL_RUN_DAYS = 2;
 const MIN_OCCASIONAL_SPAN_DAYS = 5;
 
+/** Each collection is in date order, so comparing neighbours skips most set insertions. */
 function collectLoggedDates({ measurements, checkIns, foodNoiseLogs }: Collections) {
   const dates = new Set<LocalDate>();
   for (const records of [measurements, checkIns, foodNoiseLogs]) {
-    records.forEach(({ date }) => dates.add(date));
+    let previousDate = '';
+    records.forEach(({ date }) => {
+      if (date !== previousDate) dates.add(date);
+      previousDate = date;
+    });
   }
   return dates;
 }
 
 function listGreenRuns(series: DailySeries, goals: readonly Goal[], day: number): Run[] {
   const firstDay = series[0]?.day ?? day;
-  const greenDays: number[] = [];
-  listDailyZones(series, listZoneTargets('weight', goals, series), firstDay, day).forEach(
-    (zone, index) => zone === 'green' && greenDays.push(firstDay + index),
-  );
-  return listRuns(greenDays);
+  const zones = listDailyZones(series, listZoneTargets('weight', goals, series), firstDay, day);
+  const runs: Run[] = [];
+  for (let index = zones.indexOf('green'); index >= 0; index = zones.indexOf('green', index)) {
+    const startIndex = index;
+    while (zones[index] === 'green') index += 1;
+    runs.push({ start: firstDay + startIndex, length: index - startIndex });
+  }
+  return runs;
 }
 
 /** True when the last 28 days hold only measurements, spread out and never 3 days in a row. */

@@ -9,9 +9,9 @@ export type StreakRuns = Record<keyof Streaks, Run[]>;
 export const MAX_COMEBACK_GAP_DAYS = 14;
 const REPAIR_WINDOW_DAYS = 7;
 
-/** Returns the runs of logged day numbers up to `today`. `loggedDates` may be unsorted and repeat. */
-export function listStreakRuns(loggedDates: Iterable<LocalDate>, today: LocalDate): StreakRuns {
-  const dates = [...new Set(loggedDates)].filter((date) => date <= today);
+/** Returns the runs of logged day numbers up to `today`. */
+export function listStreakRuns(loggedDates: ReadonlySet<LocalDate>, today: LocalDate): StreakRuns {
+  const dates = [...loggedDates].filter((date) => date <= today);
   const logging = listRuns(new Int32Array(dates.map(toDayNumber)).sort());
   const comeback = logging.filter((run, index) => {
     const previousRun = logging[index - 1];
@@ -29,8 +29,9 @@ export function summarizeStreaks({ logging, comeback }: StreakRuns, day: number)
   return { logging: summarizeRuns(logging, day), comeback: summarizeRuns(comeback, day) };
 }
 
+/** `loggedDates` may be unsorted and may repeat a date. */
 export function calculateStreaks(loggedDates: readonly LocalDate[], today: LocalDate): Streaks {
-  return summarizeStreaks(listStreakRuns(loggedDates, today), toDayNumber(today));
+  return summarizeStreaks(listStreakRuns(new Set(loggedDates), today), toDayNumber(today));
 }
 
 function toWeekNumber(day: number): number {

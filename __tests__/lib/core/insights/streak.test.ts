@@ -13,7 +13,7 @@ const toDate = (day: number) => shiftDate('2026-12-20', day);
 const calculateForDays = (days: number[], today: number) =>
   calculateStreaks(days.map(toDate), toDate(today));
 const listRunsForDays = (days: number[], today: number) =>
-  listStreakRuns(days.map(toDate), toDate(today)).logging;
+  listStreakRuns(new Set(days.map(toDate)), toDate(today)).logging;
 
 it('acceptance check 4: days 1-5, a gap and day 8 give streak 1, best 5 and comeback 1', () => {
   expect(calculateForDays([1, 2, 3, 4, 5, 8], 8)).toEqual({
