@@ -89,8 +89,8 @@ export function CelebrationBanner({ achievement, onFinish }: Props) {
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.gutter,
+    right: spacing.gutter,
     pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,7 +13,8 @@ import { findRepairDay, type Streak } from '@/lib/core/insights/streak';
 import { fromDayNumber } from '@/lib/core/model/localDate';
 import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
-import { spacing } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/palette';
+import { sizes, spacing } from '@/lib/theme/tokens';
 
 const RING_SIZE = 104;
 
@@ -21,6 +22,7 @@ type CardProps = { title: string; streak: Streak; target: number | null; hint: s
 
 /** The ring fills toward `target`, and is full without one. */
 function StreakCard({ title, streak: { current, best }, target, hint }: CardProps) {
+  const borderColor = usePalette().divider;
   const days = t('habits.dayCount', { count: current });
   return (
     <Surface
@@ -30,7 +32,8 @@ function StreakCard({ title, streak: { current, best }, target, hint }: CardProp
       aria-label={t('habits.cards.label', { title, days, best, hint })}
       align="center"
       gap="md"
-      style={styles.card}
+      color="canvas"
+      style={[styles.card, { borderColor }]}
     >
       <ProgressRing size={RING_SIZE} progress={target === null ? 1 : current / target}>
         <AppText variant={current < 1000 ? 'title' : 'heading'} maxFontSizeMultiplier={1.1}>
@@ -109,4 +112,6 @@ export function StreakCards({ summary }: { summary: HabitSummary }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { borderWidth: sizes.border, paddingHorizontal: spacing.sm },
+});

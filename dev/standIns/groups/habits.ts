@@ -1,6 +1,7 @@
+import type { HabitServices } from '@/lib/core/services/groups/habits';
+
 import type { StandInOptions } from '@/dev/standIns/options';
 import { createReminderStandIn } from '@/dev/standIns/reminders';
-import type { HabitServices } from '@/lib/core/services/groups/habits';
 
 export function createHabitStandIns({ controls }: StandInOptions): HabitServices {
   return {
