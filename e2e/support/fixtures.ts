@@ -9,7 +9,7 @@ export const PREVIEW_TIME = '2027-01-10T19:30';
 /** Opens `path` in the preview with scenario controls such as `{ demo: 'stable' }`. */
 export async function openPreview(page, path, controls = {}) {
   await page.goto(`${path}?${new URLSearchParams({ now: PREVIEW_TIME, ...controls })}`);
-  await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  await page.getByRole('heading', { name: /\S/ }).first().waitFor({ timeout: 60_000 });
 }
 
 export function getButton(page, name) {
