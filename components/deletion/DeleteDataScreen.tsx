@@ -58,7 +58,7 @@ export function DeleteDataScreen() {
             subtitle={t('deletion.communityHint')}
           />
         </Column>
-        <HintText>{t('deletion.subscription')}</HintText>
+        <HintText>{t('deletion.footnote')}</HintText>
       </Column>
       {!isOnline && (
         <Notice

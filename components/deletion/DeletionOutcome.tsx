@@ -1,8 +1,8 @@
-import { ActivityIndicator } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, ActivityIndicator, ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
-import { Column } from '@/components/ui/layout';
 import { useIsOnline, useServices } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { isErasingValue, pendingDeletionsValue } from '@/lib/core/sync/syncState';
@@ -29,17 +29,17 @@ export function DeletionOutcome({ phase, onRetry, onClose }: Props) {
   const [pendingDeletions] = useDeviceValue(pendingDeletionsValue);
   const hasRemoteWork = !isOnline || (cloudSync.isSupported && pendingDeletions.length > 0);
   const state = phase === 'done' && hasRemoteWork ? 'waiting' : phase;
+  const title = t(`deletion.${state}.title`);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
-    <Column
-      fill
-      justify="center"
-      style={{ backgroundColor: palette.canvas, padding: spacing.gutter }}
+    <ScrollView
+      style={{ backgroundColor: palette.canvas }}
+      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: spacing.gutter }}
     >
-      <EmptyState
-        icon={ICONS[state]}
-        title={t(`deletion.${state}.title`)}
-        message={t(`deletion.${state}.message`)}
-      >
+      <EmptyState icon={ICONS[state]} title={title} message={t(`deletion.${state}.message`)}>
         {phase === 'running' && (
           <ActivityIndicator color={palette.action} aria-label={t('common.loading')} />
         )}
@@ -50,6 +50,6 @@ export function DeletionOutcome({ phase, onRetry, onClose }: Props) {
         )}
         {phase === 'done' && <AppButton label={t('common.done')} onPress={onClose} />}
       </EmptyState>
-    </Column>
+    </ScrollView>
   );
 }

@@ -14,7 +14,7 @@ import { useServices } from '@/lib/core/services/context';
 import type { SyncDecision } from '@/lib/core/sync/syncStatus';
 import { t } from '@/lib/i18n';
 
-const ARTWORK_HEIGHT = 150;
+const ARTWORK_HEIGHT = 170;
 const RESTORED_CONTENT = [
   { name: 'records', icon: 'analytics-outline' },
   { name: 'plan', icon: 'locate-outline' },

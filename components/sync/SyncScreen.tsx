@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import type { PropsWithChildren } from 'react';
 
 import { DecisionButtons } from './DecisionButtons';
 import { SyncProgressBar } from './SyncProgressBar';
@@ -35,10 +36,21 @@ function formatSyncTime(time: number, today: string): string {
   });
 }
 
+function StateSummary({ stateName, children }: PropsWithChildren<{ stateName: SyncStateName }>) {
+  return (
+    <EmptyState
+      icon={SYNC_ICONS[stateName]}
+      title={t(`sync.state.${stateName}.title`)}
+      message={t(`sync.state.${stateName}.message`)}
+    >
+      {children}
+    </EmptyState>
+  );
+}
+
 function SyncActions() {
   const engine = useSyncEngine();
-  const { stateName, decision, isRunning } = useSyncStatus();
-  if (decision) return <DecisionButtons decision={decision} />;
+  const { stateName, isRunning } = useSyncStatus();
   return (
     <>
       {STATES_FIXED_IN_SETTINGS.includes(stateName) && (
@@ -69,13 +81,9 @@ function SyncDetails() {
 
   return (
     <StackPage title={t('sync.title')} footer={isEnabled && <SyncActions />}>
-      <EmptyState
-        icon={SYNC_ICONS[shownState]}
-        title={t(`sync.state.${shownState}.title`)}
-        message={t(`sync.state.${shownState}.message`)}
-      >
+      <StateSummary stateName={shownState}>
         {progress && <SyncProgressBar progress={progress} />}
-      </EmptyState>
+      </StateSummary>
       <Column gap="lg">
         <Column>
           <SwitchRow
@@ -103,16 +111,17 @@ function SyncDetails() {
   );
 }
 
+/** An open question replaces the details, which describe a link that is no longer in use. */
 export function SyncScreen() {
   const { cloudSync } = useServices();
-  if (cloudSync.isSupported) return <SyncDetails />;
+  const { decision } = useSyncStatus();
+  if (cloudSync.isSupported && !decision) return <SyncDetails />;
+  const stateName = decision?.kind ?? 'unsupported';
   return (
-    <StackPage title={t('sync.title')}>
-      <EmptyState
-        icon="phone-portrait-outline"
-        title={t('sync.unsupported.title')}
-        message={t('sync.unsupported.message')}
-      />
+    <StackPage title={t('sync.title')} footer={decision && <DecisionButtons decision={decision} />}>
+      <Column fill justify="center">
+        <StateSummary stateName={stateName} />
+      </Column>
     </StackPage>
   );
 }

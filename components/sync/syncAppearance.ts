@@ -3,6 +3,7 @@ import type { SyncStateName } from './syncContext';
 import type { IconName } from '@/components/ui/Icon';
 
 export const SYNC_ICONS: Record<SyncStateName, IconName> = {
+  unsupported: 'phone-portrait-outline',
   upToDate: 'cloud-done-outline',
   syncing: 'sync-outline',
   off: 'cloud-offline-outline',

@@ -15,7 +15,8 @@ export function useSyncEngine(): SyncEngine {
 }
 
 /** The one state that the screens show. */
-export type SyncStateName = 'off' | 'syncing' | 'upToDate' | SyncProblem | SyncDecision['kind'];
+export type SyncStateName =
+  'unsupported' | 'off' | 'syncing' | 'upToDate' | SyncProblem | SyncDecision['kind'];
 
 function toStateName({
   decision,

@@ -77,10 +77,16 @@ export class SyncEngine {
     return this.activeLoop;
   }
 
-  /** Cancels the current run without waiting for the network, calls `task`, then syncs again. */
+  /** Stops the current run and any requested one, without waiting for the network. */
+  cancelRun(): void {
+    this.isRunRequested = false;
+    if (this.currentRun) this.currentRun.isCancelled = true;
+  }
+
+  /** Cancels the current run, calls `task`, then syncs again. */
   async runExclusive(task: () => Promise<void>): Promise<void> {
     this.suspensionCount += 1;
-    if (this.currentRun) this.currentRun.isCancelled = true;
+    this.cancelRun();
     try {
       await task();
       this.status.setState({ problem: null, decision: null, progress: null });

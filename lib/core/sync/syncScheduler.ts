@@ -53,5 +53,6 @@ export function startSyncScheduler(engine: SyncEngine): () => void {
     unsubscribeFromStore();
     unsubscribeFromStatus();
     unsubscribeFromAccount();
+    engine.cancelRun();
   };
 }

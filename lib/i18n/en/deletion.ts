@@ -8,7 +8,8 @@ export const deletion = {
   cloudUnsyncedHint: 'The Evenkeel data found there, although this phone has not synced it',
   community: 'Community identity',
   communityHint: 'Your posts stay, shown as from a deleted user',
-  subscription: 'A subscription is not cancelled by this. You manage it in the App Store.',
+  footnote:
+    'An export holds your records but not your photos. A subscription continues until you cancel it in the App Store.',
   exportFirst: 'Export your records first',
   offlineTitle: 'You’re offline',
   offlineMessage:

@@ -15,31 +15,31 @@ export const sync = {
   review: 'Choose what to do',
   keepOff: 'Keep it here, with sync off',
   privacy:
-    'Your records and photos are copied, encrypted, to a private area of your own iCloud account. They never reach Evenkeel’s servers. Turning sync off leaves that copy in place; Delete all data removes it.',
-  unsupported: {
-    title: 'Your data stays on this phone',
-    message:
-      'This version of Evenkeel does not sync with iCloud. You can export your records from Me.',
-  },
+    'Your records and photos are copied, encrypted, to your own iCloud account and never reach our servers. Turning sync off leaves that copy in place. To remove it, use Delete all data.',
   progress: {
     downloading: '{{completedCount, number}} records downloaded so far',
     uploading: '{{completedCount, number}} of {{totalCount, number}} records uploaded',
     downloadingPhotos: '{{completedCount, number}} of {{totalCount, number}} photos downloaded',
   },
   state: {
+    unsupported: {
+      title: 'Your data stays on this phone',
+      message:
+        'This version of Evenkeel does not sync with iCloud. You can export your records from Me.',
+    },
     upToDate: {
       title: 'Up to date',
       message: 'Your records and photos are on this phone and in your iCloud.',
     },
     syncing: {
       title: 'Syncing',
-      message: 'You can keep using the app, or leave and carry on later.',
+      message: 'You can keep using the app.',
     },
     off: { title: 'Sync off', message: 'New records and photos stay on this phone.' },
     signedOut: {
       title: 'Sync off',
       message:
-        'Your records stay on this phone. To sync them, sign in to iCloud in Settings and allow Evenkeel to use it.',
+        'Your records stay on this phone. To sync them, sign in to iCloud in Settings and turn it on for Evenkeel.',
     },
     restricted: {
       title: 'Sync off',
@@ -117,7 +117,7 @@ export const sync = {
     title: 'Welcome back',
     subtitle: 'Your iCloud account has Evenkeel data. Carry on where you left off.',
     records: 'Your records',
-    recordsHint: 'Measurements, food noise, check-ins and activity',
+    recordsHint: 'Measurements, logs and check-ins',
     plan: 'Your plan',
     planHint: 'Goal, phase, triggers and badges',
     photos: 'Your private photos',
@@ -129,7 +129,7 @@ export const sync = {
       'Your data stays in iCloud as it is, and sync is turned off on this phone. You can turn it on later in Me.',
     declineConfirm: 'Turn sync off',
     progressTitle: 'Restoring your data',
-    progressSubtitle: 'If you leave the app, this carries on when you return.',
+    progressSubtitle: 'If you leave, this resumes when you return.',
     connecting: 'Connecting to iCloud',
   },
 } as const;

@@ -1,4 +1,4 @@
-import { createSyncedPhone, FIRST_ACCOUNT, saveWeight } from './devices';
+import { createSyncedPhone, FIRST_ACCOUNT, runBeforeCall, saveWeight } from './devices';
 
 import { listPendingEntries } from '@/lib/core/sync/push';
 import { startSyncScheduler } from '@/lib/core/sync/syncScheduler';
@@ -76,4 +76,12 @@ it('syncs no more once it is stopped', async () => {
   await saveWeight(phone, 70);
   await advanceTime(10_000);
   expect(countRuns()).toBe(1);
+});
+
+it('cancels a running sync when it is stopped', async () => {
+  const { phone, stopScheduler } = await startScheduledPhone();
+  await saveWeight(phone, 70);
+  runBeforeCall(phone, 'pullChanges', stopScheduler);
+  await phone.engine.sync();
+  expect(listPendingEntries(phone.store)).toHaveLength(1);
 });
