@@ -3,7 +3,7 @@ import type {
   ChangePage,
   OutgoingRecord,
   PushRequest,
-  PushResult,
+  RecordSaveResult,
   RemoteRecord,
 } from '@/lib/core/services/cloudSync';
 
@@ -85,7 +85,7 @@ export class StandInCloudServer {
     return names.flatMap((name) => records.get(name) ?? []).map(toRemoteRecord);
   }
 
-  pushRecords({ accountId, requiredRecord, records }: UploadRequest): PushResult[] {
+  pushRecords({ accountId, requiredRecord, records }: UploadRequest): RecordSaveResult[] {
     const zone = this.getZone(accountId);
     if (records.length > this.maxBatchSize) throw new CloudError({ code: 'limitExceeded' });
     if (
@@ -103,7 +103,7 @@ export class StandInCloudServer {
     throw new CloudError({ code: record ? 'assetFileNotFound' : 'unknownItem' });
   }
 
-  private saveRecord(zone: Zone, record: UploadedRecord): PushResult {
+  private saveRecord(zone: Zone, record: UploadedRecord): RecordSaveResult {
     const { name, payload } = record;
     const existing = zone.records.get(name);
     if (existing && existing.changeTag !== record.expectedTag) {

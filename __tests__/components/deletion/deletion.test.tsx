@@ -82,3 +82,17 @@ it('erases a second device on request', async () => {
   await pressControl('Delete everything');
   expect(await countRecords(storage)).toBe(0);
 });
+
+it('keeps only the community token, marked for deletion, while offline', async () => {
+  const { services } = await openScreen({ offline: 'true' });
+  const credentials = {
+    identity: { handle: 'QuietHeron42', token: 'secret' },
+    pendingDeletionTokens: [],
+  };
+  await services.secretStorage.setItem('community.credentials', JSON.stringify(credentials));
+  await confirmDeletion();
+  expect(JSON.parse(await services.secretStorage.getItem('community.credentials'))).toEqual({
+    identity: null,
+    pendingDeletionTokens: ['secret'],
+  });
+});

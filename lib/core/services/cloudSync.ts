@@ -31,12 +31,12 @@ const changePageSchema = fetchResponseSchema.extend({
   hasMore: z.boolean(),
 });
 
-const pushResultSchema = z.union([
+const recordSaveResultSchema = z.union([
   z.object({ name: z.string(), savedRecord: remoteRecordSchema }),
   z.object({ name: z.string(), serverRecord: remoteRecordSchema }),
   z.object({ name: z.string(), failure: failureSchema }),
 ]);
-const pushResponseSchema = z.object({ results: z.array(pushResultSchema) });
+const pushResponseSchema = z.object({ results: z.array(recordSaveResultSchema) });
 
 const responseSchema = z.object({
   value: z.unknown().optional(),
@@ -47,7 +47,7 @@ export type CloudAccount = z.infer<typeof accountSchema>;
 export type RemoteRecord = z.infer<typeof remoteRecordSchema>;
 export type ChangePage = z.infer<typeof changePageSchema>;
 /** `serverRecord` means a conflict: the server's change tag is not `expectedTag`. */
-export type PushResult = z.infer<typeof pushResultSchema>;
+export type RecordSaveResult = z.infer<typeof recordSaveResultSchema>;
 
 /** With neither asset field, the record keeps the asset that it has in iCloud. */
 export type OutgoingRecord = {
@@ -84,7 +84,7 @@ export interface CloudSync {
   /** Returns the records that exist, in no particular order. */
   fetchRecords(request: AccountRequest & { names: string[] }): Promise<RemoteRecord[]>;
   /** Returns one result per record, in no particular order. */
-  pushRecords(request: PushRequest): Promise<PushResult[]>;
+  pushRecords(request: PushRequest): Promise<RecordSaveResult[]>;
   downloadAsset(request: AccountRequest & { name: string; destinationUri: string }): Promise<void>;
 }
 

@@ -12,7 +12,7 @@ export function isLivePhoto(record: RecordVersion): record is ProgressPhoto {
  * then the greater JSON text. Of two profiles from separate onboardings the older one wins, so
  * that setting up a new phone never replaces the profile in iCloud.
  */
-export function compareVersions(first: RecordVersion, second: RecordVersion): number {
+function compareVersions(first: RecordVersion, second: RecordVersion): number {
   if ('consentedAt' in first && 'consentedAt' in second && first.createdAt !== second.createdAt) {
     return second.createdAt - first.createdAt;
   }

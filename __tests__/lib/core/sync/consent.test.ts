@@ -2,7 +2,7 @@ import {
   completeOnboarding,
   createSyncedPhone,
   FIRST_ACCOUNT,
-  listWeights,
+  listWeightValues,
   restoreDevice,
   runBeforeCall,
   saveWeight,
@@ -101,7 +101,7 @@ describe('a fresh install', () => {
     await tablet.syncWithConsent();
     await phone.engine.sync();
     expect([phone.collections.profiles, tablet.collections.profiles]).toEqual([profiles, profiles]);
-    expect(listWeights(phone)).toEqual([71]);
+    expect(listWeightValues(phone)).toEqual([71]);
   });
 
   it('asks when another device creates the zone first', async () => {
@@ -129,7 +129,7 @@ describe('the switch', () => {
     await saveWeight(phone, 70);
     runBeforeCall(phone, 'pullChanges', () => phone.engine.setEnabled(false));
     await phone.engine.sync();
-    expect(listWeights(await restoreDevice(server))).toEqual([]);
+    expect(listWeightValues(await restoreDevice(server))).toEqual([]);
   });
 
   it('uploads the changes made while it was off', async () => {
@@ -138,6 +138,6 @@ describe('the switch', () => {
     await saveWeight(phone, 70);
     await phone.engine.setEnabled(true);
     await syncInOrder(phone);
-    expect(listWeights(await restoreDevice(server))).toEqual([70]);
+    expect(listWeightValues(await restoreDevice(server))).toEqual([70]);
   });
 });

@@ -3,7 +3,7 @@ import {
   createSyncedPair,
   createSyncedPhone,
   FIRST_ACCOUNT,
-  listWeights,
+  listWeightValues,
   restoreDevice,
   runBeforeCall,
   runDuringCall,
@@ -43,7 +43,7 @@ describe('on the deleting phone', () => {
     const { server, phone } = await createSyncedPhone('oneMonth');
     phone.cloud.isOnline = false;
     await eraseAndSync(phone);
-    expect(listWeights(phone)).toEqual([]);
+    expect(listWeightValues(phone)).toEqual([]);
     phone.cloud.isOnline = true;
     await phone.relaunch();
     await phone.engine.sync();
@@ -92,7 +92,7 @@ describe('on the deleting phone', () => {
     await tablet.engine.sync();
     phone.cloud.isOnline = true;
     await phone.engine.sync();
-    expect(listWeights(await restoreDevice(server))).toEqual([71]);
+    expect(listWeightValues(await restoreDevice(server))).toEqual([71]);
   });
 
   it('keeps what the user enters before the deletion reaches iCloud', async () => {
@@ -103,7 +103,7 @@ describe('on the deleting phone', () => {
     await saveWeight(phone, 71);
     phone.cloud.isOnline = true;
     await phone.engine.sync();
-    expect(listWeights(await restoreDevice(server))).toEqual([71]);
+    expect(listWeightValues(await restoreDevice(server))).toEqual([71]);
   });
 
   it('stores nothing from a pull that was in flight', async () => {
@@ -112,7 +112,7 @@ describe('on the deleting phone', () => {
     await tablet.engine.sync();
     runDuringCall(phone, 'pullChanges', () => eraseDevice(phone));
     await phone.engine.sync();
-    expect(listWeights(phone)).toEqual([]);
+    expect(listWeightValues(phone)).toEqual([]);
   });
 
   it('keeps no photo from a download that was in flight', async () => {
@@ -164,7 +164,7 @@ describe('on a second device', () => {
     await tablet.engine.declineDecision(tablet.status.decision);
     await tablet.engine.setEnabled(true);
     await tablet.engine.sync();
-    expect(listWeights(tablet)).not.toEqual([]);
+    expect(listWeightValues(tablet)).not.toEqual([]);
     expect(tablet.status.decision?.kind).toBe('uploadAgain');
     expect(server.listRecords(accountId)).toEqual([]);
   });

@@ -40,7 +40,7 @@ export function saveWeight(device: SyncDevice, value: number, id = 'weight-1') {
   return device.store.saveRecord('measurements', { id, date: TODAY, metric: 'weight', value });
 }
 
-export function listWeights(device: SyncDevice) {
+export function listWeightValues(device: SyncDevice) {
   return device.collections.measurements.map(({ value }) => value);
 }
 

@@ -3,7 +3,7 @@ import {
   createSyncedPair,
   createSyncedPhone,
   FIRST_ACCOUNT,
-  listWeights,
+  listWeightValues,
   restoreDevice,
   savePhoto,
   saveWeight,
@@ -48,7 +48,7 @@ describe.each([
   it('is completed by the next sync', async () => {
     const { phone, tablet } = await failPush();
     await syncInOrder(phone, tablet);
-    expect(listWeights(tablet)).toEqual([70]);
+    expect(listWeightValues(tablet)).toEqual([70]);
     expect(phone.status.problem).toBeNull();
   });
 });
@@ -100,7 +100,7 @@ it('uploads the other records when one is too large', async () => {
   await phone.store.saveRecord('customTriggers', trigger);
   await saveWeight(phone, 70);
   await syncInOrder(phone, tablet);
-  expect(listWeights(tablet)).toEqual([70]);
+  expect(listWeightValues(tablet)).toEqual([70]);
   expect(phone.status.problem).toBe('failed');
   expect(phone.reportedCodes).toEqual(['limitExceeded']);
 });
@@ -123,7 +123,7 @@ it('pulls everything again and keeps local edits when the token has expired', as
   await saveWeight(phone, 70);
   server.expireTokens(accountId);
   await phone.engine.sync();
-  expect(listWeights(phone)).toEqual([70, 71]);
+  expect(listWeightValues(phone)).toEqual([70, 71]);
   expect(phone.status.problem).toBeNull();
 });
 
@@ -132,7 +132,7 @@ it('fetches a record again that failed within a page', async () => {
   await saveWeight(phone, 70);
   await phone.engine.sync();
   server.failingNames.add(server.listRecords(accountId).at(-1).name);
-  expect(listWeights(await restoreDevice(server))).toEqual([70]);
+  expect(listWeightValues(await restoreDevice(server))).toEqual([70]);
 });
 
 it('reports a storage failure as a fixed code', async () => {

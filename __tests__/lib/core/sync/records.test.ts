@@ -3,7 +3,7 @@ import {
   createSyncedPair,
   createSyncedPhone,
   FIRST_ACCOUNT,
-  listWeights,
+  listWeightValues,
   restoreDevice,
   runBeforeCall,
   runDuringCall,
@@ -33,7 +33,7 @@ describe('merging', () => {
     tablet.time += 1000;
     await saveWeight(tablet, 71);
     await syncInOrder(tablet, phone, tablet);
-    expect([listWeights(phone), listWeights(tablet)]).toEqual([[71], [71]]);
+    expect([listWeightValues(phone), listWeightValues(tablet)]).toEqual([[71], [71]]);
   });
 
   it('picks the same winner on both devices for equal timestamps', async () => {
@@ -41,7 +41,7 @@ describe('merging', () => {
     await saveWeight(phone, 70);
     await saveWeight(tablet, 71);
     await syncInOrder(phone, tablet, phone);
-    expect([listWeights(phone), listWeights(tablet)]).toEqual([[71], [71]]);
+    expect([listWeightValues(phone), listWeightValues(tablet)]).toEqual([[71], [71]]);
   });
 
   it('accepts an edit from a device whose clock is behind', async () => {
@@ -51,7 +51,7 @@ describe('merging', () => {
     tablet.time -= 86_400_000;
     await saveWeight(tablet, 69);
     await syncInOrder(tablet, phone);
-    expect(listWeights(phone)).toEqual([69]);
+    expect(listWeightValues(phone)).toEqual([69]);
   });
 
   it('leaves no content of a deleted record in iCloud', async () => {
@@ -72,7 +72,7 @@ describe('merging', () => {
     await saveWeight(phone, 70);
     runDuringCall(phone, 'pushRecords', () => saveWeight(phone, 72));
     await syncInOrder(phone, tablet);
-    expect(listWeights(tablet)).toEqual([72]);
+    expect(listWeightValues(tablet)).toEqual([72]);
   });
 
   it('does not overwrite a later edit that arrives between its pull and its push', async () => {
@@ -82,7 +82,7 @@ describe('merging', () => {
     await saveWeight(tablet, 71);
     runBeforeCall(phone, 'pushRecords', () => tablet.engine.sync());
     await syncInOrder(phone, tablet);
-    expect([listWeights(phone), listWeights(tablet)]).toEqual([[71], [71]]);
+    expect([listWeightValues(phone), listWeightValues(tablet)]).toEqual([[71], [71]]);
   });
 
   it('does not publish the collections again when only sync state changes', async () => {
@@ -100,7 +100,7 @@ describe('merging', () => {
     phone.storedItems.set('evenkeel/records/measurements/-1', '{"version":1,"da');
     await phone.relaunch();
     await phone.engine.sync();
-    expect(listWeights(phone)).toEqual([70]);
+    expect(listWeightValues(phone)).toEqual([70]);
   });
 });
 
