@@ -18,7 +18,7 @@ function SettlingRow({ metric, hasRecentReading }: ReboundAlert) {
   const key = hasRecentReading ? 'insights.alert.settling' : 'insights.alert.stale';
   return (
     <Row>
-      <Icon name="water-outline" color="secondaryText" size={sizes.smallIcon} />
+      <Icon name="analytics-outline" color="secondaryText" size={sizes.smallIcon} />
       <Column fill>
         <HintText>{t(key, { metric: t(`insights.alert.metric.${metric}`) })}</HintText>
       </Column>
