@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { HeatGrid } from './HeatGrid';
 import { ShareBar } from './ShareBar';
 import { TopTriggers } from './TopTriggers';
@@ -6,6 +8,7 @@ import { BLOCKS, WEEKDAYS } from './gridLabels';
 
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Section } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import {
   BLOCK_HOURS,
@@ -19,6 +22,7 @@ import { sliceByDate } from '@/lib/core/model/sorted';
 import { useToday } from '@/lib/core/services/today';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+import { fontFamilies } from '@/lib/theme/tokens';
 
 type Props = { logs: readonly FoodNoiseLog[] };
 
@@ -34,7 +38,9 @@ function PeakHeadline({ logs }: Props) {
   return (
     <Column accessible>
       <HintText>{t('insights.cravings.peakCaption')}</HintText>
-      <AppText variant="title">{peak ? describePeak(peak) : t('insights.cravings.noPeak')}</AppText>
+      <AppText variant="title" style={{ fontFamily: fontFamilies.medium }}>
+        {peak ? describePeak(peak) : t('insights.cravings.noPeak')}
+      </AppText>
       {peak && (
         <HintText>
           {t('insights.cravings.peakDetail', {
@@ -97,6 +103,10 @@ export function CravingPatterns({ logs }: Props) {
       <Column gap="lg">
         <PeakHeadline logs={logs} />
         <HeatGrid grid={buildHeatGrid(logs)} />
+        <TextButton
+          label={t('insights.cravings.remind')}
+          onPress={() => router.navigate('/reminders')}
+        />
       </Column>
       <TopTriggers logs={logs} />
       <HungerSplit logs={logs} />

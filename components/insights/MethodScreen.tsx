@@ -1,5 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { SourceLinks } from '@/components/ui/SourceLinks';
@@ -7,7 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
 import { POSSIBLE_KG_PER_WEEK } from '@/lib/core/insights/rebound';
-import { getZoneLimits } from '@/lib/core/insights/zone';
+import { getZoneLimits, type Zone } from '@/lib/core/insights/zone';
 import {
   appendUnitSymbol,
   formatDisplayValue,
@@ -16,9 +17,17 @@ import {
 } from '@/lib/core/model/units';
 import { useCurrentGoal, useProfile } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+import { usePalette } from '@/lib/theme/palette';
+import { sizes, spacing } from '@/lib/theme/tokens';
 
 /** The mean regain after semaglutide or tirzepatide in the source `west2026`. */
 const MEAN_REGAIN_KG_PER_MONTH = 0.8;
+
+function ZoneSwatch({ zone }: { zone: Zone }) {
+  const palette = usePalette();
+  const colors = { backgroundColor: palette[`${zone}Fill`], borderColor: palette[zone] };
+  return <View style={[styles.swatch, colors]} />;
+}
 
 function ZonesSection() {
   const { unit } = useProfile();
@@ -43,7 +52,7 @@ function ZonesSection() {
         {ranges.map(([zone, range]) => (
           <ListRow
             key={zone}
-            leading={<Icon name="ellipse" color={zone} />}
+            leading={<ZoneSwatch zone={zone} />}
             title={`${t(`common.zone.${zone}`)} · ${range}`}
             subtitle={t(`insights.method.zoneRule.${zone}`, { greenPct, yellowPct })}
           />
@@ -90,3 +99,12 @@ export function MethodScreen() {
     </StackPage>
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: {
+    width: sizes.icon,
+    height: sizes.icon,
+    borderRadius: spacing.sm,
+    borderWidth: sizes.border,
+  },
+});

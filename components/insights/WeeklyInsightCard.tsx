@@ -6,11 +6,10 @@ import { AppText, HintText } from '@/components/ui/AppText';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { findTrigger } from '@/lib/content/triggers';
 import { calculateWeeklyInsight, type WeekSummary } from '@/lib/core/insights/weeklyInsight';
-import { type LocalDate, shiftDate } from '@/lib/core/model/localDate';
-import { useToday } from '@/lib/core/services/today';
+import type { LocalDate } from '@/lib/core/model/localDate';
 import { useCollections, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
-import { formatShortDate } from '@/lib/i18n/dates';
+import { formatFullDate } from '@/lib/i18n/dates';
 
 function describeChange({ meanIntensity, previousMeanIntensity }: WeekSummary): string | null {
   if (meanIntensity === null || previousMeanIntensity === null) return null;
@@ -37,7 +36,7 @@ function Summary({ summary }: { summary: WeekSummary }) {
     summary;
   const customTriggers = useRecords('customTriggers');
   const topTrigger = topTriggerId === null ? undefined : findTrigger(topTriggerId, customTriggers);
-  const sentences = [
+  const lines = [
     describeChange(summary),
     dominantHungerType && t(`insights.weekly.hungerType.${dominantHungerType}`),
     topTrigger && t('insights.weekly.topTrigger', { label: topTrigger.label }),
@@ -62,14 +61,13 @@ function Summary({ summary }: { summary: WeekSummary }) {
           />
         )}
       </Row>
-      {sentences.length > 0 && <AppText variant="subtitle">{sentences.join(' ')}</AppText>}
+      {lines.length > 0 && <AppText variant="subtitle">{lines.join('\n')}</AppText>}
     </>
   );
 }
 
 export function WeeklyInsightCard({ weekStart }: { weekStart: LocalDate }) {
   const collections = useCollections();
-  const today = useToday();
   const { summary, loggedDayCount } = useMemo(
     () => calculateWeeklyInsight(collections, weekStart),
     [collections, weekStart],
@@ -77,10 +75,7 @@ export function WeeklyInsightCard({ weekStart }: { weekStart: LocalDate }) {
   return (
     <Surface>
       <AppText role="heading" variant="label" color="secondaryText">
-        {t('insights.weekly.range', {
-          start: formatShortDate(weekStart, today),
-          end: formatShortDate(shiftDate(weekStart, 6), today),
-        })}
+        {t('insights.weekly.weekOf', { date: formatFullDate(weekStart) })}
       </AppText>
       {summary ? (
         <Summary summary={summary} />

@@ -46,7 +46,7 @@ describe('the plan', () => {
 describe('weekly insights', () => {
   test('Habits shows the latest finished week', async () => {
     await renderApp({ path: '/habits', demo: 'stable' });
-    expect(screen.getByText('Mon 28 Dec 2026 to Sun 3 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Week of 28 Dec 2026')).toBeOnTheScreen();
   });
 
   test('a week with under three logged days reads "Not enough data"', async () => {

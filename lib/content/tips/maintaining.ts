@@ -31,9 +31,9 @@ export const MAINTAINING_TIPS: readonly Tip[] = [
   {
     id: 'yellowIsEarly',
     topic: 'weight',
-    text: 'Yellow is a cue to look at what changed. In one trial, people taught to act on colour zones were less likely to regain 2.3 kg or more.',
+    text: 'Yellow is a cue to look at what changed. In one trial, people taught to act on colour zones were less likely to regain 2.3\u00a0kg or more.',
     textInPounds:
-      'Yellow is a cue to look at what changed. In one trial, people taught to act on colour zones were less likely to regain 5 lb or more.',
+      'Yellow is a cue to look at what changed. In one trial, people taught to act on colour zones were less likely to regain 5\u00a0lb or more.',
     sourceIds: ['wing2006'],
   },
   {

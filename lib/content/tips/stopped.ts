@@ -28,9 +28,9 @@ export const STOPPED_TIPS: readonly Tip[] = [
   {
     id: 'averageRegain',
     topic: 'weight',
-    text: 'After stopping, regain averages about 0.8 kg a month. That is too slow to see day to day, so watch the trend.',
+    text: 'After stopping, regain averages about 0.8\u00a0kg a month. That is too slow to see day to day, so watch the trend.',
     textInPounds:
-      'After stopping, regain averages about 1.8 lb a month. That is too slow to see day to day, so watch the trend.',
+      'After stopping, regain averages about 1.8\u00a0lb a month. That is too slow to see day to day, so watch the trend.',
     sourceIds: ['west2026'],
   },
   {

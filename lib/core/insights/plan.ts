@@ -1,9 +1,7 @@
 import { sumMinutes } from './activity';
 import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
-import { getMetricSeries } from './series';
+import { getMetricStatus } from './metricStatus';
 import { calculateMean } from './statistics';
-import { classifyZone, getZoneValue } from './zone';
-import { findZoneTarget, listZoneTargets } from './zoneHistory';
 
 import {
   BELOW_RANGE_ACTION_IDS,
@@ -84,14 +82,9 @@ function compareActivity({ activities }: Collections, today: LocalDate): FactorC
   );
 }
 
-function isWeightBelowRange({ measurements, goals, profiles }: Collections, today: LocalDate) {
-  if (profiles[0]?.isWeightTrackingPaused) return false;
-  const day = toDayNumber(today);
-  const series = getMetricSeries(measurements, 'weight');
-  const target = findZoneTarget(listZoneTargets('weight', goals, series), day);
-  const value = getZoneValue(series, day)?.representativeValue;
-  if (!target || value === undefined) return false;
-  return value < target.baseline && classifyZone(value, target) !== 'green';
+function isWeightBelowRange(collections: Collections, today: LocalDate): boolean {
+  if (collections.profiles[0]?.isWeightTrackingPaused) return false;
+  return getMetricStatus(collections, 'weight', today)?.zoneStatus?.direction === 'below';
 }
 
 /** Physical hunger gets food; other food noise gets the counter-move of its top trigger. */

@@ -79,7 +79,7 @@ export const insights = {
     belowRangeReason: 'Because you’re below your range',
     prescriberTitle: 'When to talk to your prescriber',
     prescriber:
-      'Get in touch if your weight keeps rising for another month, if you reach the red zone, or if hunger or food noise is hard to live with. You don’t have to wait for any of these.',
+      'Get in touch if your weight keeps rising for another month, if it moves up into the red zone, or if hunger or food noise is hard to live with. You don’t have to wait for any of these.',
     prescriberBelowRange:
       'Get in touch if you keep losing weight without meaning to, if eating enough is hard, or if you feel weak or unwell.',
   },
@@ -90,9 +90,9 @@ export const insights = {
     unlockTitle: 'Log {{count}} times to unlock patterns',
     progress: '{{logCount}} of {{required}} logs in the last 28 days',
     unlockMessage: 'You’ll see when food noise peaks, what sets it off and which moves help.',
-    premiumNote: 'Patterns are part of Premium. Logging is always free.',
+    premiumNote: 'Logging is free. Patterns are part of Premium.',
     logAction: 'Log food noise',
-    ready: 'Your {{count}} logs from the last 28 days are ready to read.',
+    ready: '{{count}} logs from the last 28 days are ready',
     peakCaption: 'Loudest in the last 28 days',
     noPeak: 'No peak: every log was quiet',
     peakDetail_one: '{{mean}} of 10, from 1 log',
@@ -114,6 +114,7 @@ export const insights = {
     spokenCell: '{{value}} of 10 {{time}}',
     spokenEmptyRow: 'no logs',
     legend: { empty: 'No logs', quiet: 'Quiet', loud: 'Loud' },
+    remind: 'Remind me before my peak',
     triggersTitle: 'Your top triggers',
     noTriggers: 'Pick a trigger when you log, and your top three will appear here.',
     triggerCount_one: '{{label}} · once',
@@ -138,7 +139,7 @@ export const insights = {
   weekly: {
     title: 'Weekly insights',
     seeAll: 'All weeks',
-    range: '{{start}} to {{end}}',
+    weekOf: 'Week of {{date}}',
     emptyTitle: 'Your first week is on its way',
     emptyMessage: 'Log on 3 days of a week, and its summary appears the next Monday.',
     notEnoughData: 'Not enough data',
@@ -151,16 +152,16 @@ export const insights = {
     greenDayCount: '{{count}} of 7',
     sleep: 'Sleep',
     change: {
-      louder: 'Food noise was {{difference}} louder than the week before.',
-      quieter: 'Food noise was {{difference}} quieter than the week before.',
-      same: 'Food noise was the same as the week before.',
+      louder: 'Food noise: {{difference}} up on the week before',
+      quieter: 'Food noise: {{difference}} down on the week before',
+      same: 'Food noise: the same as the week before',
     },
     hungerType: {
-      physical: 'Hunger was most often physical.',
-      emotional: 'Hunger was most often emotional.',
-      habit: 'Hunger was most often habit.',
+      physical: 'Hunger: most often physical',
+      emotional: 'Hunger: most often emotional',
+      habit: 'Hunger: most often habit',
     },
-    topTrigger: 'Top trigger: {{label}}.',
+    topTrigger: 'Top trigger: {{label}}',
   },
   method: {
     title: 'Zones and alerts',
@@ -174,11 +175,11 @@ export const insights = {
       red: 'Further away',
     },
     between: '{{min}} to {{max}}',
-    outside: 'Under {{min}} or over {{max}}',
+    outside: 'under {{min}} or over {{max}}',
     zonesDetail:
       'Each day keeps the goal it had, so a new goal never recolours the past. Your waist uses the same percentages, around your first waist entry after you set the goal.',
     zonesEvidence:
-      'The zones are inspired by a trial in which people weighed daily and acted on a colour. Its limits were tighter, and it predates today’s GLP-1 medications.',
+      'The zones are inspired by a trial in which people weighed daily and acted on a colour. Its limits were tighter than our defaults, and it predates today’s GLP-1 medications.',
     alertsTitle: 'Two kinds of alert',
     possibleTitle: '“Up lately”',
     possible:
