@@ -188,7 +188,7 @@ export const insights = {
     confirmed:
       'Your last 3 weeks are compared with your earlier level, and a line is drawn through your latest weeks. If either shows a rise larger than your own ups and downs explain, and you are above your goal and still rising, it is confirmed.',
     alertsDetail:
-      'A single odd reading can’t confirm a rise, and weighing once a week is enough. Waist and body fat get this alert too, with a wider margin.',
+      'A stray reading, far from those around it, is left out, and weighing once a week is enough. Waist and body fat get this alert too, with a wider margin.',
     afterTitle: 'After an alert',
     after:
       'When the rise eases, the banner shrinks to a quiet line for a week. The alert ends after 14 days without a rise. Dismissing one hides it for 7 days, and correcting an entry corrects the alert.',
