@@ -1,5 +1,5 @@
 import { expect, getButton, openPreview, test } from '../support/fixtures';
-import { startChairWorkout } from '../support/workouts';
+import { startChairWorkout, waitForDemo } from '../support/workouts';
 
 const EXERCISE_NAMES = [
   'Seated march',
@@ -9,20 +9,13 @@ const EXERCISE_NAMES = [
   'Heel raise',
 ];
 
-function waitForPlayingVideo(page) {
-  return expect
-    .poll(() => page.locator('video').evaluate((video) => !video.paused && video.currentTime > 0))
-    .toBe(true);
-}
-
 test.describe('without Reduce Motion', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
   test('a workout plays each demo, runs to its end and is logged', async ({ page }) => {
     await startChairWorkout(page);
     for (const name of EXERCISE_NAMES) {
-      await expect(page.getByRole('heading', { name })).toBeVisible();
-      await waitForPlayingVideo(page);
+      await waitForDemo(page, name);
       await page.clock.fastForward('01:00');
     }
     await expect(page.getByText('5 minutes logged')).toBeVisible();
@@ -37,7 +30,7 @@ test('under Reduce Motion a demo plays only on request', async ({ page }) => {
   await startChairWorkout(page);
   await expect(page.locator('video')).toHaveCount(0);
   await getButton(page, 'Play demonstration').click();
-  await waitForPlayingVideo(page);
+  await waitForDemo(page, 'Seated march');
 });
 
 test('a walk is logged, edited and found after a reload', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { getButton, openPreview, test } from '../support/fixtures';
-import { startChairWorkout } from '../support/workouts';
+import { startChairWorkout, waitForDemo } from '../support/workouts';
 
 for (const demo of ['empty', 'stable']) {
   test(`activity, ${demo}`, async ({ page, capture }) => {
@@ -41,10 +41,13 @@ test.describe('player', () => {
 
   test('to the end', async ({ page, capture }) => {
     await startChairWorkout(page, { demo: 'stable' });
+    await waitForDemo(page, 'Seated march');
     await capture('workouts-player-ready');
     await page.clock.fastForward('01:25');
+    await waitForDemo(page, 'Seated leg extension');
     await capture('workouts-player-work');
     await getButton(page, 'Skip').click();
+    await waitForDemo(page, 'Seated overhead press');
     await capture('workouts-player-rest');
     await getButton(page, 'Pause').click();
     await capture('workouts-player-paused');
@@ -55,7 +58,9 @@ test.describe('player', () => {
 
   test('ended early, with a failed write', async ({ page, capture }) => {
     await startChairWorkout(page, { storageFailure: 'write' });
+    await waitForDemo(page, 'Seated march');
     await page.clock.fastForward('02:00');
+    await waitForDemo(page, 'Seated overhead press');
     await getButton(page, 'End workout').click();
     await capture('workouts-player-end');
     await getButton(page, 'Log 2 minutes').click();

@@ -1,4 +1,4 @@
-import { getButton, openPreview } from './fixtures';
+import { expect, getButton, openPreview } from './fixtures';
 
 /** Starts the five-minute routine from the Habits tab, with a clock that `page.clock` can move. */
 export async function startChairWorkout(page, controls = {}) {
@@ -8,4 +8,12 @@ export async function startChairWorkout(page, controls = {}) {
   await page.getByRole('button', { name: /Chair start/ }).click();
   await getButton(page, 'Start workout').click();
   await page.getByRole('timer').waitFor();
+}
+
+/** A browser rejects a pending `play()` when its video is paused or removed, so wait before acting. */
+export async function waitForDemo(page, exerciseName) {
+  await expect(page.getByRole('heading', { name: exerciseName })).toBeVisible();
+  await expect
+    .poll(() => page.locator('video').evaluate((video) => !video.paused && video.currentTime > 0))
+    .toBe(true);
 }
