@@ -1,7 +1,7 @@
 /** Centimetres: x is forward, y is up from the floor, z is toward the figure's right. */
 export type Vector = readonly [x: number, y: number, z: number];
 
-export function toRadians(degrees: number): number {
+function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
