@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { canStartComeback } from './streakText';
 
@@ -17,12 +17,15 @@ import { usePalette } from '@/lib/theme/palette';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
 const RING_SIZE = 104;
+const MIN_CARD_WIDTH = 120;
 
 type CardProps = { title: string; streak: Streak; target: number | null; hint: string };
 
 /** The ring fills toward `target`, and is full without one. */
 function StreakCard({ title, streak: { current, best }, target, hint }: CardProps) {
   const borderColor = usePalette().divider;
+  // The cards stack once large text no longer fits side by side.
+  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   const days = t('habits.dayCount', { count: current });
   return (
     <Surface
@@ -33,7 +36,7 @@ function StreakCard({ title, streak: { current, best }, target, hint }: CardProp
       align="center"
       gap="md"
       color="canvas"
-      style={[styles.card, { borderColor }]}
+      style={[styles.card, { borderColor, minWidth }]}
     >
       <ProgressRing size={RING_SIZE} progress={target === null ? 1 : current / target}>
         <AppText variant={current < 1000 ? 'title' : 'heading'} maxFontSizeMultiplier={1.1}>
@@ -93,7 +96,7 @@ export function StreakCards({ summary }: { summary: HabitSummary }) {
   const loggingTarget = findNextStreakTarget(streaks.logging.current);
   return (
     <Column gap="xs">
-      <Row align="stretch" gap="md">
+      <Row align="stretch" gap="md" wrap>
         <StreakCard
           title={t('habits.cards.logging')}
           streak={streaks.logging}

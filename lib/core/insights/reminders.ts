@@ -4,7 +4,7 @@ import type { CravingPeak } from './cravings';
 
 import type { Phase } from '@/lib/core/model/records';
 
-export const EDITABLE_REMINDER_KINDS = ['weighIn', 'foodNoise', 'checkIn'] as const;
+const EDITABLE_REMINDER_KINDS = ['weighIn', 'foodNoise', 'checkIn'] as const;
 export type EditableReminderKind = (typeof EDITABLE_REMINDER_KINDS)[number];
 
 export const REMINDER_KINDS = [...EDITABLE_REMINDER_KINDS, 'cravingPeak'] as const;
