@@ -67,7 +67,8 @@ export const test = previewTest.extend({
   /** Starts with the sample posts. The tests of one worker share it. */
   server: [
     async ({ browserName }, runTests, { parallelIndex, project }) => {
-      const database = `evenkeel_e2e_${browserName}_${project.name}_${parallelIndex}`;
+      const previewPort = new URL(project.use.baseURL).port;
+      const database = `evenkeel_e2e_${previewPort}_${browserName}_${parallelIndex}`;
       const server = new ServerProcess(await findFreePort(), database);
       try {
         await server.start('--reset');

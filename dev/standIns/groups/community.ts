@@ -1,8 +1,8 @@
+import { createCommunityServer } from '@/lib/core/services/communityServer';
+import type { CommunityServices } from '@/lib/core/services/groups/community';
 import Constants from 'expo-constants';
 
 import type { StandInOptions } from '@/dev/standIns/options';
-import { createCommunityServer } from '@/lib/core/services/communityServer';
-import type { CommunityServices } from '@/lib/core/services/groups/community';
 
 const SERVER_PORT = 8000;
 const CONTACT_EMAIL = 'moderator@example.com';

@@ -84,7 +84,7 @@ export const community = {
   },
   muted: {
     title: 'Muted people',
-    subtitle: 'You do not see their posts or replies. They are not told.',
+    subtitle: 'Hidden from you. They are not told.',
     emptyTitle: 'Nobody is muted',
     emptyMessage: 'To mute someone, open the options on one of their posts in Community.',
     unmute: 'Unmute',
