@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n';
 
 const PROBLEM_ICONS = { offline: 'cloud-offline-outline', unreachable: 'server-outline' } as const;
 
-export type ConnectionProblem = { kind: keyof typeof PROBLEM_ICONS; onRetry?(): void };
+type ConnectionProblem = { kind: keyof typeof PROBLEM_ICONS; onRetry?(): void };
 
 /** Returns why `query`, or the muted list that every screen needs, cannot be loaded. */
 export function useConnectionProblem(query?: {

@@ -1,39 +1,44 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { flushRequests, openComposer, renderCommunity } from './renderCommunity';
+import { openComposer, pressAndFlush, relaunchCommunity, renderCommunity } from './renderCommunity';
 
-import { advanceTime, typeText } from '@/__tests__/support/renderApp';
-import { CommunityRoot } from '@/components/community/CommunityRoot';
-import { useDeleteCommunityData } from '@/components/community/useDeleteCommunityData';
-import { ServicesContext } from '@/lib/core/services/context';
-import { RecordStoreContext } from '@/lib/core/store/hooks';
-import { RecordStore } from '@/lib/core/store/recordStore';
+import { advanceTime, pressControl, typeText } from '@/__tests__/support/renderApp';
 
-test('leaves no post, draft or token on the phone and revokes the identity', async () => {
-  const { server, services, storage, secretStorage, unmount } = await renderCommunity();
+async function readStorage(storage) {
+  return JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
+}
+
+async function deleteAllData() {
+  act(() => router.navigate('/delete-data'));
+  await advanceTime();
+  await pressControl('Delete all data');
+  await pressAndFlush('Delete everything');
+  await advanceTime(60_000);
+}
+
+test('Delete all data leaves no post, draft, token or socket, and creates no new identity', async () => {
+  const { server, storage, secretStorage } = await renderCommunity();
   await openComposer();
   await typeText('Your post', 'Unsent words');
+  await pressControl('Close');
   await advanceTime(2000);
-  unmount();
-  const readStorage = async () =>
-    JSON.stringify(await storage.multiGet(await storage.getAllKeys()));
-  expect(await readStorage()).toMatch(/^(?=.*Post 1)(?=.*Unsent words)/);
+  expect(await readStorage(storage)).toMatch(/^(?=.*Post 1)(?=.*Unsent words)/);
 
-  const store = new RecordStore(storage, services.clock);
-  await store.load();
-  const wrapper = ({ children }) => (
-    <ServicesContext value={services}>
-      <RecordStoreContext value={store}>
-        <CommunityRoot>{children}</CommunityRoot>
-      </RecordStoreContext>
-    </ServicesContext>
-  );
-  const { result } = renderHook(useDeleteCommunityData, { wrapper });
-  await flushRequests();
-  await act(() => result.current());
-  await advanceTime(2000);
+  await deleteAllData();
 
-  expect(await readStorage()).not.toMatch(/Post 1|Unsent words|community\/cache/);
+  expect(await readStorage(storage)).not.toMatch(/Post 1|Unsent words|community/);
   expect(await secretStorage.getAllKeys()).toEqual([]);
+  expect([server.validTokens.size, server.listOpenSockets()]).toEqual([0, []]);
+});
+
+test('a deletion made offline finishes at the next launch, during onboarding', async () => {
+  const offlineApp = await relaunchCommunity(await renderCommunity(), {
+    controls: { offline: 'true' },
+  });
+  await deleteAllData();
+  expect(offlineApp.server.validTokens.size).toBe(1);
+  const { server } = await relaunchCommunity(offlineApp, { path: '/' });
   expect(server.validTokens.size).toBe(0);
+  expect(server.requests.at(-1).route).toBe('DELETE /community/identity');
 });
