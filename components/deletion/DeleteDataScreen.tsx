@@ -44,6 +44,13 @@ export function DeleteDataScreen() {
   );
   return (
     <StackPage title={t('deletion.title')} subtitle={t('deletion.subtitle')} footer={footer}>
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('deletion.offlineTitle')}
+          message={t('deletion.offlineMessage')}
+        />
+      )}
       <Column gap="lg">
         <Column>
           <ListRow
@@ -60,13 +67,6 @@ export function DeleteDataScreen() {
         </Column>
         <HintText>{t('deletion.footnote')}</HintText>
       </Column>
-      {!isOnline && (
-        <Notice
-          icon="cloud-offline-outline"
-          title={t('deletion.offlineTitle')}
-          message={t('deletion.offlineMessage')}
-        />
-      )}
     </StackPage>
   );
 }
