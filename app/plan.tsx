@@ -1,1 +1,1 @@
-export { PlanScreen as default } from '@/components/insights/PlanScreen';
+export { WeeklyPlanScreen as default } from '@/components/insights/WeeklyPlanScreen';

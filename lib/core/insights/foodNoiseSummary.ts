@@ -13,7 +13,7 @@ const MIN_SLEEP_GROUP_DAYS = 5;
 /** A smaller difference in mean intensity reads as the same. */
 const MIN_SLEEP_DIFFERENCE = 0.5;
 
-export type HungerTypeCount = { hungerType: HungerType; logCount: number };
+type HungerTypeCount = { hungerType: HungerType; logCount: number };
 
 export type TriggerRecord = {
   triggerId: string;
@@ -24,7 +24,7 @@ export type TriggerRecord = {
 };
 
 type SleepGroup = { meanIntensity: number; dayCount: number };
-export type SleepAssociation = {
+type SleepAssociation = {
   afterShortSleep: SleepGroup;
   afterOtherSleep: SleepGroup;
   /** How food noise after short nights compares. */

@@ -25,9 +25,9 @@ export type FactorChange = {
 };
 
 /** `factor` is the change that the action answers, or null for a default action. */
-export type PlanAction = { move: CounterMove; factor: PlanFactor | null };
+type PlanAction = { move: CounterMove; factor: PlanFactor | null };
 
-export type WeeklyPlan = {
+type WeeklyPlan = {
   /** A change is null when either period has too few records. */
   changes: Record<PlanFactor, FactorChange | null>;
   actions: PlanAction[];

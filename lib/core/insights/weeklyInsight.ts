@@ -14,7 +14,7 @@ import {
 import type { Collections, HungerType } from '@/lib/core/model/records';
 import { sliceByDate } from '@/lib/core/model/sorted';
 
-export const MIN_LOGGED_DAYS = 3;
+const MIN_LOGGED_DAYS = 3;
 
 /** A figure is null when the week has no record of its kind. */
 export type WeekSummary = {
@@ -27,7 +27,7 @@ export type WeekSummary = {
   meanSleepHours: number | null;
 };
 
-export type WeeklyInsight = {
+type WeeklyInsight = {
   weekStart: LocalDate;
   loggedDayCount: number;
   /** Null with under 3 logged days. */

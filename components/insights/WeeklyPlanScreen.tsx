@@ -51,7 +51,7 @@ function ChangeRow({ factor, change }: { factor: PlanFactor; change: FactorChang
   );
 }
 
-export function PlanScreen() {
+export function WeeklyPlanScreen() {
   const collections = useCollections();
   const { phase } = useCurrentPhase();
   const today = useToday();
