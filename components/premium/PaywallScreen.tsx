@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { useState } from 'react';
-import { Linking } from 'react-native';
+import { Linking, useWindowDimensions } from 'react-native';
 
 import { FeatureList } from './FeatureList';
 import { formatPrice, PlanPicker } from './PlanPicker';
@@ -17,6 +17,8 @@ import { StackPage } from '@/components/ui/pages';
 import { t } from '@/lib/i18n';
 
 const MANAGE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
+/** On a shorter screen the artwork would push the plans out of view. */
+const MIN_ARTWORK_SCREEN_HEIGHT = 800;
 
 function closePaywall(): void {
   if (router.canGoBack()) router.back();
@@ -59,6 +61,7 @@ function SubscriptionOffer() {
   const plans = Array.isArray(products) ? products : [];
   const product = plans.find(({ id }) => id === chosenId) ?? plans[0];
   const isPending = pendingTransaction !== null;
+  const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_SCREEN_HEIGHT && !problem;
 
   const footer = (
     <Column gap="md">
@@ -94,7 +97,7 @@ function SubscriptionOffer() {
   return (
     <StackPage title={t('premium.title')} subtitle={t('premium.alwaysFree')} footer={footer}>
       <Column gap="lg">
-        <PremiumArtwork />
+        {hasArtwork && <PremiumArtwork />}
         <FeatureList />
         <PlanPicker
           products={products}

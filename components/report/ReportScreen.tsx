@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { PeriodPicker, type ReportPeriod, toDateRange } from './PeriodPicker';
 import { ReportSummary } from './ReportSummary';
 
+import { PremiumArtwork } from '@/components/premium/PremiumArtwork';
 import { PremiumGate } from '@/components/premium/PremiumGate';
 import { useIsPremium } from '@/components/premium/entitlementState';
 import { useShare } from '@/components/transfer/useShare';
@@ -68,7 +69,7 @@ export function ReportScreen() {
         <PeriodPicker period={period} range={report.range} onChange={setPeriod} />
         <ReportSummary report={report} />
       </Column>
-      <PremiumGate feature="report">
+      <PremiumGate feature="report" preview={<PremiumArtwork />}>
         <Section title={t('report.include')}>
           <HintText>{t('report.includeHint')}</HintText>
           {REPORT_SECTIONS.map((name) => (

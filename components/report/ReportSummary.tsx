@@ -47,14 +47,14 @@ function WeightFigures({ report }: { report: ReportData }) {
 /** The summary that opens the PDF. It is free to read. */
 export function ReportSummary({ report }: { report: ReportData }) {
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <WeightFigures report={report} />
       {listSummaryFacts(report).map(({ label, lines }) => (
-        <Column key={label} gap="md">
+        <Column key={label} gap="sm">
           <Divider />
           <Column accessible>
             <HintText>{label}</HintText>
-            <AppText>{lines.join('\n')}</AppText>
+            <AppText variant="label">{lines.join('\n')}</AppText>
           </Column>
         </Column>
       ))}

@@ -8,6 +8,7 @@ import { useImportFlow } from './useImportFlow';
 import { useUndoImport } from './useUndoImport';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { AppButton } from '@/components/ui/buttons';
 import { StackPage } from '@/components/ui/pages';
@@ -27,11 +28,11 @@ function ImportDone({ batch, onUndone }: { batch: ImportBatch; onUndone(): void 
   );
   return (
     <StackPage title={t('transfer.importTitle')} footer={footer}>
-      <EmptyState
+      <Column fill justify="center"><EmptyState
         icon="checkmark"
         title={t('transfer.done.title', { count: batch.ids.length })}
         message={t('transfer.done.message')}
-      />
+      /></Column>
     </StackPage>
   );
 }

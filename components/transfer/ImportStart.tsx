@@ -16,6 +16,12 @@ import { useCurrentGoal, useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
 
+const STEPS = [
+  { name: 'export', icon: 'share-outline' },
+  { name: 'save', icon: 'folder-open-outline' },
+  { name: 'review', icon: 'analytics-outline' },
+] as const;
+
 function SpreadsheetExample() {
   const today = useToday();
   const { unit } = useProfile();
@@ -76,12 +82,16 @@ export function ImportStart({ onChooseFile }: { onChooseFile(): void }) {
       footer={footer}
     >
       <PastImports />
-      <Section title={t('transfer.start.appsTitle')} gap="sm">
-        <AppText>{t('transfer.start.appsHelp')}</AppText>
+      <Column gap="md">
+        <Column>
+          {STEPS.map(({ name, icon }) => (
+            <ListRow key={name} icon={icon} title={t(`transfer.start.steps.${name}.title`)} subtitle={t(`transfer.start.steps.${name}.help`)} />
+          ))}
+        </Column>
         <HintText>{t('transfer.start.apps')}</HintText>
-      </Section>
+      </Column>
       <Section title={t('transfer.start.sheetTitle')} gap="sm">
-        <AppText>{t('transfer.start.sheetHelp')}</AppText>
+        <HintText>{t('transfer.start.sheetHelp')}</HintText>
         <SpreadsheetExample />
         <HintText>{t('transfer.start.sheetColumns')}</HintText>
       </Section>

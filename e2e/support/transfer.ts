@@ -1,4 +1,16 @@
-import { getButton } from './fixtures';
+import { getButton, openPreview } from './fixtures';
+
+const ROW_NAMES = {
+  paywall: /Evenkeel Premium/,
+  report: /Report for your doctor/,
+  import: /Import measurements/,
+  export: /Export all records/,
+};
+
+export async function openFromMe(page, screenName, controls = {}) {
+  await openPreview(page, '/me', controls);
+  await page.getByRole('button', { name: ROW_NAMES[screenName] }).click();
+}
 
 export async function chooseFile(page, name, text) {
   const fileChooser = page.waitForEvent('filechooser');

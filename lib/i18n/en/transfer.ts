@@ -2,17 +2,19 @@ export const transfer = {
   count: '{{count, number}}',
   measurementCount_one: '{{count}} measurement',
   measurementCount_other: '{{count, number}} measurements',
-  importTitle: 'Import history',
+  importTitle: 'Import your history',
   chooseAnother: 'Choose another file',
   changeAnswers: 'Change my answers',
   shareFailed: 'The file could not be created. Check that your phone has free space.',
   start: {
-    subtitle: 'The file is read on this phone, and you see a preview before anything is saved.',
+    subtitle: 'Bring your past weigh-ins with you.',
     choose: 'Choose a CSV file',
     pastImports: 'Your imports',
-    appsTitle: 'From another app',
-    appsHelp:
-      'Look for Export in its settings and save the file to Files. If you get a zip, tap it there to unpack it.',
+    steps: {
+      export: { title: 'Export from your other app', help: 'Look for Export in its settings.' },
+      save: { title: 'Save it to Files', help: 'If it is a zip, tap it there to unpack it.' },
+      review: { title: 'Check the preview', help: 'Nothing is saved until you confirm.' },
+    },
     apps: 'Reads CSV files from Shotsy, Withings, Renpho, Eufy, Fitbit, Garmin, Zepp, MyFitnessPal, Cronometer, Happy Scale, Libra and openScale.',
     sheetTitle: 'From a spreadsheet',
     sheetHelp: 'Give the columns headings like these, then export it as CSV.',
@@ -81,7 +83,7 @@ export const transfer = {
   },
   export: {
     title: 'Export your records',
-    subtitle: 'CSV files that open in Numbers, Excel or Google Sheets.',
+    subtitle: 'CSV files for Numbers, Excel or Google Sheets.',
     everything: 'Export everything',
     allData: 'Records',
     fileName: 'Evenkeel {{content}} {{date}}.csv',
@@ -140,7 +142,7 @@ export const transfer = {
     help: {
       noValue: 'These rows have no weight or body measurement.',
       otherMeasurement: 'Evenkeel tracks weight, waist, body fat, muscle mass and visceral fat.',
-      invalidDate: 'A date needs a day, a month and a year, like 2026-03-14.',
+      invalidDate: 'A date needs a day, a month and a year, like 14 Mar 2026.',
       futureDate: 'The date is after today.',
       invalidNumber: 'A value needs to be a number, like 78.4.',
       unsupportedUnit: 'Use kg, lb, cm, inches or %. Write stones like “12 st 4 lb”.',
