@@ -8,9 +8,9 @@ import { useImportFlow } from './useImportFlow';
 import { useUndoImport } from './useUndoImport';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { AppButton } from '@/components/ui/buttons';
+import { Column } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import type { ImportBatch } from '@/lib/core/csv/importBatches';
 import { t } from '@/lib/i18n';
@@ -28,11 +28,13 @@ function ImportDone({ batch, onUndone }: { batch: ImportBatch; onUndone(): void 
   );
   return (
     <StackPage title={t('transfer.importTitle')} footer={footer}>
-      <Column fill justify="center"><EmptyState
-        icon="checkmark"
-        title={t('transfer.done.title', { count: batch.ids.length })}
-        message={t('transfer.done.message')}
-      /></Column>
+      <Column fill justify="center">
+        <EmptyState
+          icon="checkmark"
+          title={t('transfer.done.title', { count: batch.ids.length })}
+          message={t('transfer.done.message')}
+        />
+      </Column>
     </StackPage>
   );
 }

@@ -85,7 +85,12 @@ export function ImportStart({ onChooseFile }: { onChooseFile(): void }) {
       <Column gap="md">
         <Column>
           {STEPS.map(({ name, icon }) => (
-            <ListRow key={name} icon={icon} title={t(`transfer.start.steps.${name}.title`)} subtitle={t(`transfer.start.steps.${name}.help`)} />
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`transfer.start.steps.${name}.title`)}
+              subtitle={t(`transfer.start.steps.${name}.help`)}
+            />
           ))}
         </Column>
         <HintText>{t('transfer.start.apps')}</HintText>
