@@ -11,7 +11,7 @@ import {
 import { useDeviceValue } from '@/lib/core/store/hooks';
 
 type Transaction = 'purchase' | 'restore';
-export type TransactionProblem = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
+type TransactionProblem = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
 export type ProductsState = SubscriptionProduct[] | 'loading' | 'failed';
 
 export function useProducts(): { products: ProductsState; reloadProducts(): void } {

@@ -16,7 +16,7 @@ import { t } from '@/lib/i18n';
 
 type SourceFile = { name: string; text: string };
 
-export type ReviewStep = {
+type ReviewStep = {
   name: 'review';
   file: SourceFile;
   answers: ImportAnswers;

@@ -20,7 +20,7 @@ export type Columns = {
 };
 
 /** Reduces a name to its lower-case letters and digits, with any '%' last: '% Body_fat' is 'bodyfat%'. */
-export function normalizeName(text: string): string {
+function toLookupKey(text: string): string {
   const words = text.toLowerCase().split(/[^a-z0-9]+/);
   const name = words.filter((word) => !NEUTRAL_WORDS.includes(word)).join('');
   return text.includes('%') ? `${name}%` : name;
@@ -42,15 +42,15 @@ for (const { quantity, names, units } of QUANTITY_COLUMNS) {
 }
 
 export function findUnit(text: string): SourceUnit | undefined {
-  return unitsByName.get(normalizeName(text));
+  return unitsByName.get(toLookupKey(text));
 }
 
 /** Reads the name cell of a one-value-per-row file, which may end in a source: 'Weight (Google Fit)'. */
 export function findQuantity(text: string): NamedQuantity | undefined {
   const nameWithoutSource = text.replace(/\((?!.*(trend|average|goal))[^()]*\)$/i, '');
   return (
-    quantitiesByName.get(normalizeName(text)) ??
-    quantitiesByName.get(normalizeName(nameWithoutSource))
+    quantitiesByName.get(toLookupKey(text)) ??
+    quantitiesByName.get(toLookupKey(nameWithoutSource))
   );
 }
 
@@ -63,16 +63,16 @@ export function identifyColumns(
   cells: readonly string[],
   titles: readonly string[],
 ): Columns | null {
-  const names = cells.map(normalizeName);
+  const names = cells.map(toLookupKey);
   // A date column may state its format: 'Date (dd/mm/yyyy)'.
-  const bareNames = cells.map((cell) => normalizeName(cell.replace(/[([].*/, '')));
+  const bareNames = cells.map((cell) => toLookupKey(cell.replace(/[([].*/, '')));
   const dateIndex = findColumnIndex(bareNames, ROLE_NAMES.date);
   if (dateIndex < 0) return null;
 
   const layout = Object.values(LAYOUTS).find(
     ({ signature, title }) =>
       signature.every((name) => names.includes(name)) &&
-      (!title || titles.map(normalizeName).includes(title)),
+      (!title || titles.map(toLookupKey).includes(title)),
   );
   const personNames = layout?.personColumn ? [layout.personColumn] : ROLE_NAMES.person;
   const indexByRole = {

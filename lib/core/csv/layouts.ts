@@ -1,4 +1,4 @@
-// The vocabulary of the CSV reader. Names are in the form that `normalizeName` returns.
+// The vocabulary of the CSV reader. Names are in the form that `toLookupKey` returns.
 import type { Metric } from '@/lib/core/model/units';
 
 export type SourceUnit = 'kg' | 'lb' | 'g' | 'st' | 'cm' | 'in' | '%';

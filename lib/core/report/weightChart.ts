@@ -46,7 +46,10 @@ function renderBands(band: ChartBand, { toX, toY }: Scales, hasLabels: boolean):
 
 function renderWeightTicks(minKg: number, maxKg: number, unit: WeightUnit, { toY }: Scales) {
   const [min, max] = [toDisplayValue('weight', minKg, unit), toDisplayValue('weight', maxKg, unit)];
-  const ticks = listAxisTicks(min, max).map((value) => {
+  // Each half gets the ticks of a phone's chart, since the printed one is read for values.
+  const middle = (min + max) / 2;
+  const values = new Set([...listAxisTicks(min, middle), ...listAxisTicks(middle, max)]);
+  const ticks = [...values].map((value) => {
     const y = toY(toMetricValue('weight', value, unit));
     return markup`<path class="axis" d="M${PLOT.left - 4} ${y}h4"/>
       <text x="${PLOT.left - 8}" y="${y + 4}" text-anchor="end">${value}</text>`;

@@ -70,7 +70,7 @@ export const transfer = {
     title_one: '{{count}} measurement added',
     title_other: '{{count, number}} measurements added',
     message:
-      'Your charts and zones now include this history. You can undo the import here at any time.',
+      'Your charts and zones now include this history. You can still undo it later.',
     seeTrack: 'See my history',
     undo: 'Undo import',
   },
