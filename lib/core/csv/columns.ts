@@ -49,8 +49,7 @@ export function findUnit(text: string): SourceUnit | undefined {
 export function findQuantity(text: string): NamedQuantity | undefined {
   const nameWithoutSource = text.replace(/\((?!.*(trend|average|goal))[^()]*\)$/i, '');
   return (
-    quantitiesByName.get(toLookupKey(text)) ??
-    quantitiesByName.get(toLookupKey(nameWithoutSource))
+    quantitiesByName.get(toLookupKey(text)) ?? quantitiesByName.get(toLookupKey(nameWithoutSource))
   );
 }
 

@@ -69,8 +69,7 @@ export const transfer = {
   done: {
     title_one: '{{count}} measurement added',
     title_other: '{{count, number}} measurements added',
-    message:
-      'Your charts and zones now include this history. You can still undo it later.',
+    message: 'Your charts and zones now include this history. You can still undo it later.',
     seeTrack: 'See my history',
     undo: 'Undo import',
   },
