@@ -77,13 +77,15 @@ function WritingStep({ replyTo }: { replyTo?: string }) {
   const { handle, canWrite } = useIdentity();
   const isOnline = useIsOnline();
   const composer = useComposer(replyTo, () => router.back());
-  const { draft, editDraft, lengthError, isSending } = composer;
+  const { draft, editDraft, contactInfo, lengthError, isSending } = composer;
   const length = countCodePoints(draft.body.trim());
 
   const footer = (
     <>
-      {composer.hasContactInfo && !composer.sendError && (
-        <HintText role="status">{t('community.composer.willRedact')}</HintText>
+      {contactInfo.length > 0 && !composer.sendError && (
+        <HintText role="status" numberOfLines={3}>
+          {t('community.composer.willRedact', { matches: contactInfo.join(', ') })}
+        </HintText>
       )}
       <ErrorText
         message={isOnline ? (lengthError ?? composer.sendError) : t('community.offline.title')}

@@ -9,7 +9,7 @@ import { useWrite } from '@/components/forms/useWrite';
 import { useToast } from '@/components/ui/toast';
 import { hasErrorCode } from '@/lib/core/community/errors';
 import { communityStateValue, type PostDraft } from '@/lib/core/community/localState';
-import { redactContactInfo } from '@/lib/core/community/redact';
+import { listContactInfo, redactContactInfo } from '@/lib/core/community/redact';
 import { MAX_POST_LENGTH, type NewPost } from '@/lib/core/community/types';
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
@@ -59,8 +59,8 @@ export function useComposer(replyTo: string | undefined, onSent: () => void) {
   const typedText = draft.body.trim();
   const lengthError =
     createTextSchema(MAX_POST_LENGTH).safeParse(typedText).error?.issues[0]?.message;
-  const body = lengthError ? typedText : redactContactInfo(typedText);
-  const hasContactInfo = body !== typedText;
+  const contactInfo = lengthError ? [] : listContactInfo(typedText);
+  const hasContactInfo = contactInfo.length > 0;
 
   const awardFirstPostBadge = async (): Promise<void> => {
     if (store.state.getState().collections.badges.some(({ id }) => id === FIRST_POST_BADGE_ID))
@@ -88,6 +88,7 @@ export function useComposer(replyTo: string | undefined, onSent: () => void) {
   });
 
   const sendPost = (): void => {
+    const body = redactContactInfo(typedText);
     if (hasContactInfo && /^[\s.,;:!?-]*$/.test(body)) {
       return setSendError(t('community.composer.emptyAfterRedaction'));
     }
@@ -103,7 +104,7 @@ export function useComposer(replyTo: string | undefined, onSent: () => void) {
       setSendError(null);
       editDraft(changes);
     },
-    hasContactInfo,
+    contactInfo,
     lengthError,
     sendError,
     isValid: typedText !== '' && !lengthError,

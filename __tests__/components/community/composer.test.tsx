@@ -32,6 +32,13 @@ test('an e-mail address is removed from the body before sending', async () => {
   expect(screen.getByText('Write to about 78.3 kg')).toBeOnTheScreen();
 });
 
+test('the composer names what it will remove', async () => {
+  await renderCommunity();
+  await openComposer();
+  await typeText('Your post', 'Down to 78.3 kg. Call 555/123-4567');
+  expect(screen.getByText(/will be removed: 555\/123-4567$/)).toBeOnTheScreen();
+});
+
 test('a post of only contact details is not sent', async () => {
   const { server } = await renderCommunity();
   await submitPost('555-123-4567.');

@@ -58,7 +58,8 @@ export const community = {
     tagLabel: 'Add a tag, if one fits',
     send: 'Post',
     sendReply: 'Send reply',
-    willRedact: 'E-mail addresses and phone numbers will be removed, to keep you anonymous.',
+    willRedact:
+      'To keep you anonymous, what looks like contact details will be removed: {{matches}}',
     emptyAfterRedaction: 'Nothing is left once contact details are removed. Add a few words.',
     posted: 'Posted',
     postedRedacted: 'Posted, with contact details removed',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { redactContactInfo } from '@/lib/core/community/redact';
+import { listContactInfo, redactContactInfo } from '@/lib/core/community/redact';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 500 };
 
@@ -28,6 +28,22 @@ const KEPT_TEXTS = [
   '1200-1500',
   '8000-10000 steps',
   '1000000 steps',
+  '102.5/78.3/75',
+  '2.5/5/7.5/10/12.5/15',
+  '289-165-201',
+  "5'6 210 185",
+  '8500 9200 10100 7800',
+  '1200/1400/1600',
+  '1450-1680',
+  '5000-20000',
+  '0700-1500',
+  '03-14-26 210 lbs',
+  '14.03.26 - 21.03.26',
+  '14/03/2026-14/04/2026',
+  '03/2025-01/2026',
+  '2025-03 - 2026-01',
+  'Jan 5 2026 210',
+  'looking at outlook, not the scale',
   'walk @ 7.30',
   'lunch@12.30pm',
   'eating @ home.Then a walk',
@@ -44,6 +60,24 @@ const CONTACTS = [
   'sam (at) example (dot) com',
   'sam at example dot com',
   '<sam@example.com>',
+  'sam@gmail',
+  'sam@gmail,com',
+  'sam@gmail. com',
+  'sam @ gmx.de',
+  'sam at gmail.com',
+  'sam at hotmail.co.uk',
+  '079/123 45 67',
+  '089/123 456',
+  '212/555-0123',
+  '06/12/34/56/78',
+  '0470/12.34.56',
+  '0800-1500-123',
+  '090-1234-5678',
+  '138 0013 8000',
+  '8 (912) 345-67-89',
+  '9123 4567',
+  '٠٥٠١٢٣٤٥٦٧',
+  '९८७६५४३२१०',
   '555-123-4567',
   '555.123.4567',
   '555–123–4567',
@@ -91,6 +125,17 @@ test('keeps the punctuation after a removal', () => {
 
 test('keeps a weight beside a phone number', () => {
   expect(redactContactInfo('555-123-4567 78.3 kg')).toBe('78.3 kg');
+});
+
+test('removes a phone number that a weight with its unit follows', () => {
+  expect(redactContactInfo('555-123-4567 210 lbs')).not.toContain('4567');
+});
+
+test('lists what it removes', () => {
+  expect(listContactInfo('78.3 kg, sam@example.com or 555–1234')).toEqual([
+    'sam@example.com',
+    '555–1234',
+  ]);
 });
 
 test('a post of only contact details becomes empty', () => {
