@@ -67,7 +67,8 @@ function getZoneStatus(
   const trend = classifyTrend(series, target.baseline, day);
   if (trend === 'falling') return { ...status, direction: 'approaching' };
   const recentZones = listDailyZones(series, targets, day - TREND_WINDOW_DAYS + 1, day);
-  const hasStayedOutside = recentZones[0] !== null && !recentZones.includes('green');
+  const hasReadingsAtBothEnds = recentZones[0] !== null && recentZones.at(-1) !== null;
+  const hasStayedOutside = hasReadingsAtBothEnds && !recentZones.includes('green');
   return {
     ...status,
     direction: 'above',

@@ -37,6 +37,11 @@ test('a falling weight above the range is approaching it', () => {
 test.each([
   ['four level weeks above the range', repeatValue(72.2, 28), true],
   ['three level weeks above the range', repeatValue(72.2, 21), false],
+  [
+    'one level week, then three without a weight',
+    [...repeatValue(72.2, 7), ...repeatValue(null, 21)],
+    false,
+  ],
   ['four level weeks below the range', repeatValue(68, 28), false],
   ['four rising weeks', Array.from({ length: 28 }, (_, index) => 72 + index * 0.05), false],
 ])('the hold offer after %s', (_name, values, expected) => {
