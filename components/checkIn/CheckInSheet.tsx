@@ -9,7 +9,7 @@ import { RatingField } from './RatingField';
 import { EditSheet } from '@/components/forms/EditSheet';
 import { FormDateField } from '@/components/forms/controlledFields';
 import { createPastDateSchema } from '@/components/forms/fieldSchemas';
-import { useDeleteWithUndo } from '@/components/forms/useWrite';
+import { useDeleteWithUndo, useWrite } from '@/components/forms/useWrite';
 import { Field } from '@/components/ui/Field';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Stepper } from '@/components/ui/Stepper';
@@ -18,6 +18,7 @@ import { MAX_SLEEP_HOURS, type RecordDraft } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+import { formatShortDate } from '@/lib/i18n/dates';
 
 const DEFAULT_SLEEP_HOURS = 7;
 const SLEEP_STEP_HOURS = 0.5;
@@ -29,6 +30,7 @@ export function CheckInSheet() {
   const today = useToday();
   const showToast = useToast();
   const deleteWithUndo = useDeleteWithUndo();
+  const runWrite = useWrite();
   const [checkIns] = useState(() => store.state.getState().collections.checkIns);
   const [stored] = useState(() => checkIns.findLast(({ date }) => date === (params.date ?? today)));
 
@@ -56,7 +58,13 @@ export function CheckInSheet() {
   const saveCheckIn = async (values: Omit<RecordDraft<'checkIns'>, 'id'>): Promise<void> => {
     await store.saveRecord('checkIns', { ...values, id: values.date });
     if (movedCheckIn) await store.deleteRecords('checkIns', [movedCheckIn.id]);
-    showToast({ message: t('common.saved') });
+    if (!existing || existing === stored) return showToast({ message: t('common.saved') });
+    const originals = movedCheckIn ? [existing, movedCheckIn] : [existing];
+    const restoreOriginals = () => runWrite(() => store.saveRecords('checkIns', originals));
+    showToast({
+      message: t('checkIn.replaced', { date: formatShortDate(existing.date, today) }),
+      action: { label: t('common.undo'), onPress: restoreOriginals },
+    });
   };
 
   const deleteCheckIn =
@@ -72,6 +80,7 @@ export function CheckInSheet() {
           <Field label={t('checkIn.sleep')}>
             <Stepper
               label={t('checkIn.sleep')}
+              spokenValue={`${value} ${t('checkIn.hours')}`}
               canDecrease={value > 0}
               canIncrease={value < MAX_SLEEP_HOURS}
               onStep={(direction) => onChange(value + direction * SLEEP_STEP_HOURS)}

@@ -15,6 +15,7 @@ export function describeRating(name: RatingName, value: number): string {
 
 export function RatingField({ name }: { name: RatingName }) {
   const { field, fieldState } = useController({ name });
+  const { ref, value: rating, onChange } = field;
   const label = t(`checkIn.${name}.label`);
   const options = RATINGS.map((value) => ({
     value,
@@ -25,24 +26,19 @@ export function RatingField({ name }: { name: RatingName }) {
       description: describeRating(name, value),
     }),
   }));
-  const description = field.value
-    ? describeRating(name, field.value)
+  const description = rating
+    ? describeRating(name, rating)
     : t('checkIn.ratingRange', {
         lowest: describeRating(name, 1),
         highest: describeRating(name, 5).toLowerCase(),
       });
   return (
-    <Field error={fieldState.error?.message}>
+    <Field error={fieldState.error?.message} focusRef={ref}>
       <Row justify="space-between" wrap>
         <AppText variant="rowTitle">{label}</AppText>
         <HintText>{description}</HintText>
       </Row>
-      <SegmentedControl
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <SegmentedControl label={label} options={options} value={rating} onChange={onChange} />
     </Field>
   );
 }

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Circle } from 'react-native-progress';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,10 +22,13 @@ export function CounterMoveTimer({ durationMs, endsAt, onStop }: Props) {
   const { haptics } = useServices();
   const remainingMs = endsAt - useNow(REFRESH_INTERVAL_MS, endsAt);
   const isFinished = remainingMs <= 0;
+  const [wasFinishedAtMount] = useState(isFinished);
 
   useEffect(() => {
-    if (isFinished) haptics.playSuccess();
-  }, [isFinished, haptics]);
+    if (!isFinished || wasFinishedAtMount) return;
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(t('foodNoise.counterMove.timerDone'));
+  }, [isFinished, wasFinishedAtMount, haptics]);
 
   if (isFinished) {
     return (

@@ -18,6 +18,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { Row } from '@/components/ui/layout';
 import { useToast } from '@/components/ui/toast';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { HUNGER_TYPES } from '@/lib/core/model/records';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
@@ -33,6 +34,7 @@ export function FoodNoiseSheet() {
   const params = useLocalSearchParams<{ id?: string }>();
   const store = useRecordStore();
   const showToast = useToast();
+  const closeSheet = useCloseSheet();
   const formWrite = useFormWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const [log] = useState(() =>
@@ -44,7 +46,7 @@ export function FoodNoiseSheet() {
   const submitLog = form.handleSubmit(async (values) => {
     if (!(await formWrite.runWrite(() => saveLog(values)))) return;
     showToast({ message: t('common.saved') });
-    if (log) router.back();
+    if (log) closeSheet();
     else router.dismissTo('/');
   });
 
@@ -81,6 +83,7 @@ export function FoodNoiseSheet() {
             <IntensitySlider
               value={field.value ?? null}
               error={fieldState.error?.message}
+              focusRef={field.ref}
               onChange={field.onChange}
             />
           )}
@@ -93,6 +96,7 @@ export function FoodNoiseSheet() {
               label={t('foodNoise.hunger.question')}
               hint={t(`foodNoise.hunger.${field.value ?? 'overview'}`)}
               error={fieldState.error?.message}
+              focusRef={field.ref}
             >
               <SegmentedControl
                 label={t('foodNoise.hunger.question')}

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText, HintText } from '@/components/ui/AppText';
-import { ErrorText } from '@/components/ui/Field';
+import { Field, type FocusRef } from '@/components/ui/Field';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Column, Row } from '@/components/ui/layout';
 import { MAX_INTENSITY } from '@/lib/core/model/records';
@@ -27,10 +27,15 @@ function describeIntensity(value: number | null): string {
   return t(`foodNoise.intensity.${DESCRIPTION_KEYS[Math.floor(value / 2)] ?? 'constant'}`);
 }
 
-type Props = { value: number | null; error?: string; onChange(value: number): void };
+type Props = {
+  value: number | null;
+  error?: string;
+  focusRef: FocusRef;
+  onChange(value: number): void;
+};
 
 /** A 0–10 scale with no initial value. One tap sets it; dragging and VoiceOver adjust it. */
-export function IntensitySlider({ value, error, onChange }: Props) {
+export function IntensitySlider({ value, error, focusRef, onChange }: Props) {
   const palette = usePalette();
   const { haptics } = useServices();
   const [width, setWidth] = useState(0);
@@ -58,61 +63,63 @@ export function IntensitySlider({ value, error, onChange }: Props) {
   const description = describeIntensity(value);
 
   return (
-    <Column>
-      <Row justify="space-between" wrap aria-hidden>
-        <HeroFigure
-          value={value === null ? '–' : String(value)}
-          unit={t('foodNoise.intensity.outOfTen')}
-        />
-        <AppText>{description}</AppText>
-      </Row>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="slider"
-          aria-label={t('foodNoise.intensity.label')}
-          aria-valuemin={0}
-          aria-valuemax={MAX_INTENSITY}
-          aria-valuenow={value ?? 0}
-          aria-valuetext={
-            value === null ? description : t('foodNoise.intensity.spoken', { value, description })
-          }
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectStep((value ?? 0) + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.slider}
-        >
-          <Row
-            gap="none"
-            justify="space-between"
-            style={[styles.track, { backgroundColor: palette.inputFill }]}
-          >
-            {STEPS.map((step) => (
-              <View key={step} style={[styles.tick, { backgroundColor: palette.outline }]} />
-            ))}
-          </Row>
-          <Animated.View style={[styles.fill, { backgroundColor: palette.action }, fillStyle]} />
-          <Animated.View
-            style={[
-              styles.thumb,
-              {
-                backgroundColor: palette.surface,
-                borderColor: palette.action,
-                opacity: value === null ? 0 : 1,
-              },
-              thumbStyle,
-            ]}
+    <Field error={error} focusRef={focusRef}>
+      <Column>
+        <Row justify="space-between" wrap aria-hidden>
+          <HeroFigure
+            value={value === null ? '–' : String(value)}
+            unit={t('foodNoise.intensity.outOfTen')}
           />
-        </View>
-      </GestureDetector>
-      <Row justify="space-between" aria-hidden>
-        <HintText>{t('foodNoise.intensity.quiet')}</HintText>
-        <HintText>{t('foodNoise.intensity.constant')}</HintText>
-      </Row>
-      <ErrorText message={error} />
-    </Column>
+          <AppText>{description}</AppText>
+        </Row>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            // On iOS `role="slider"` sets no trait, so VoiceOver could not adjust the value.
+            accessibilityRole="adjustable"
+            aria-label={t('foodNoise.intensity.label')}
+            aria-valuemin={0}
+            aria-valuemax={MAX_INTENSITY}
+            aria-valuenow={value ?? 0}
+            aria-valuetext={
+              value === null ? description : t('foodNoise.intensity.spoken', { value, description })
+            }
+            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              selectStep((value ?? 0) + (nativeEvent.actionName === 'increment' ? 1 : -1))
+            }
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            style={styles.slider}
+          >
+            <Row
+              gap="none"
+              justify="space-between"
+              style={[styles.track, { backgroundColor: palette.inputFill }]}
+            >
+              {STEPS.map((step) => (
+                <View key={step} style={[styles.tick, { backgroundColor: palette.outline }]} />
+              ))}
+            </Row>
+            <Animated.View style={[styles.fill, { backgroundColor: palette.action }, fillStyle]} />
+            <Animated.View
+              style={[
+                styles.thumb,
+                {
+                  backgroundColor: palette.surface,
+                  borderColor: palette.action,
+                  opacity: value === null ? 0 : 1,
+                },
+                thumbStyle,
+              ]}
+            />
+          </View>
+        </GestureDetector>
+        <Row justify="space-between" wrap aria-hidden>
+          <HintText>{t('foodNoise.intensity.quiet')}</HintText>
+          <HintText>{t('foodNoise.intensity.constant')}</HintText>
+        </Row>
+      </Column>
+    </Field>
   );
 }
 

@@ -13,22 +13,22 @@ export function LogTimeField() {
   const { DatePicker } = useServices();
   const today = useToday();
   const { field, fieldState } = useController<{ time: LocalTime }, 'time'>({ name: 'time' });
-  const time = field.value;
+  const { ref, value: time, onChange } = field;
   return (
-    <Field error={fieldState.error?.message}>
+    <Field error={fieldState.error?.message} focusRef={ref}>
       <Row wrap>
         <DatePicker
           label={t('common.date')}
           mode="date"
           value={toStartOfDay(time.date)}
           maximumDate={toStartOfDay(today)}
-          onChange={(instant) => field.onChange({ ...time, date: toLocalDate(instant) })}
+          onChange={(instant) => onChange({ ...time, date: toLocalDate(instant) })}
         />
         <DatePicker
           label={t('common.time')}
           mode="time"
           value={toInstant(time)}
-          onChange={(instant) => field.onChange({ ...toLocalTime(instant), date: time.date })}
+          onChange={(instant) => onChange({ ...toLocalTime(instant), date: time.date })}
         />
       </Row>
     </Field>

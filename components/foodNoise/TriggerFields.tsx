@@ -25,13 +25,14 @@ export function createTriggerSchema(id: string, customTriggers: readonly CustomT
 }
 
 /** The fields of a form's `trigger` object. */
-export function TriggerFields() {
+export function TriggerFields({ autoFocus }: { autoFocus?: boolean }) {
   return (
     <>
       <FormInput
         name="trigger.label"
         label={t('foodNoise.triggers.name')}
         placeholder={t('foodNoise.triggers.namePlaceholder')}
+        autoFocus={autoFocus}
       />
       <FormInput
         name="trigger.counterMove"

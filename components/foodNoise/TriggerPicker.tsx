@@ -45,7 +45,7 @@ export function TriggerPicker({ storedTriggerIds }: { storedTriggerIds: readonly
           />
         </Row>
       </Field>
-      {isAddingTrigger && <TriggerFields />}
+      {isAddingTrigger && <TriggerFields autoFocus />}
     </>
   );
 }

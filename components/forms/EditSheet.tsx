@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { type FieldValues, FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
 
@@ -6,6 +5,7 @@ import { SaveBar } from './SaveBar';
 import { useFormWrite } from './useWrite';
 
 import { FormSheet } from '@/components/ui/FormSheet';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 
 type Props<Input extends FieldValues, Output> = PropsWithChildren<{
   title: string;
@@ -24,9 +24,10 @@ export function EditSheet<Input extends FieldValues, Output>({
   children,
 }: Props<Input, Output>) {
   const formWrite = useFormWrite();
+  const closeSheet = useCloseSheet();
   const { isDirty } = useFormState({ control: form.control });
   const submitForm = form.handleSubmit(async (values) => {
-    if (await formWrite.runWrite(() => onSave(values))) router.back();
+    if (await formWrite.runWrite(() => onSave(values))) closeSheet();
   });
   return (
     <FormSheet

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-
 import type { FormWrite } from './useWrite';
 
 import { ErrorText } from '@/components/ui/Field';
 import { AppButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { t } from '@/lib/i18n';
 
 type Props = {
@@ -16,8 +15,9 @@ type Props = {
 
 /** The footer of a form sheet. */
 export function SaveBar({ formWrite, onSave, onDelete }: Props) {
+  const closeSheet = useCloseSheet();
   const deleteAndClose = async (): Promise<void> => {
-    if (onDelete && (await formWrite.runWrite(onDelete))) router.back();
+    if (onDelete && (await formWrite.runWrite(onDelete))) closeSheet();
   };
   return (
     <>

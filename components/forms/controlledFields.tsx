@@ -37,12 +37,14 @@ type DateProps = Named &
 
 export function FormDateField({ name, isOptional, ...props }: DateProps) {
   const { field, fieldState } = useController({ name });
+  const { ref, value, onChange } = field;
   return (
     <DateField
       {...props}
-      value={field.value}
-      onChange={field.onChange}
-      onClear={isOptional ? () => field.onChange(null) : undefined}
+      focusRef={ref}
+      value={value}
+      onChange={onChange}
+      onClear={isOptional ? () => onChange(null) : undefined}
       error={fieldState.error?.message}
     />
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { OnboardingPage } from './OnboardingPage';
 
@@ -9,6 +10,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { AppButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/rows';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
 
 const STATEMENTS: { icon: IconName; text: string }[] = [
@@ -17,25 +19,31 @@ const STATEMENTS: { icon: IconName; text: string }[] = [
   { icon: 'heart-outline', text: t('common.eatingDisorderCaution') },
 ];
 
+const ARTWORK_HEIGHT = 130;
+/** In a shorter window the artwork would push the cautions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 800;
+
 type Props = { hasConsented: boolean; onContinue(): void };
 
 export function WelcomeStep({ hasConsented, onContinue }: Props) {
   const [isAdult, setIsAdult] = useState(hasConsented);
   const [hasAgreed, setHasAgreed] = useState(hasConsented);
+  const hasRoomForArtwork = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ARTWORK;
+  const isLargeText = useIsLargeText();
+  const consentControls = (
+    <Column>
+      <LegalLinks />
+      <SwitchRow title={t('onboarding.welcome.age')} value={isAdult} onChange={setIsAdult} />
+      <SwitchRow title={t('onboarding.welcome.agree')} value={hasAgreed} onChange={setHasAgreed} />
+    </Column>
+  );
   return (
     <OnboardingPage
       title={t('onboarding.welcome.title')}
       subtitle={t('onboarding.welcome.subtitle')}
       footer={
         <>
-          <Column>
-            <SwitchRow title={t('onboarding.welcome.age')} value={isAdult} onChange={setIsAdult} />
-            <SwitchRow
-              title={t('onboarding.welcome.agree')}
-              value={hasAgreed}
-              onChange={setHasAgreed}
-            />
-          </Column>
+          {!isLargeText && consentControls}
           <AppButton
             label={t('common.continue')}
             disabled={!isAdult || !hasAgreed}
@@ -45,7 +53,7 @@ export function WelcomeStep({ hasConsented, onContinue }: Props) {
       }
     >
       <Column gap="lg">
-        <KeelMark height={170} />
+        {hasRoomForArtwork && <KeelMark height={ARTWORK_HEIGHT} />}
         {STATEMENTS.map(({ icon, text }) => (
           <Row key={icon} gap="md" align="flex-start">
             <Icon name={icon} size={20} />
@@ -54,7 +62,7 @@ export function WelcomeStep({ hasConsented, onContinue }: Props) {
             </Column>
           </Row>
         ))}
-        <LegalLinks />
+        {isLargeText && consentControls}
       </Column>
     </OnboardingPage>
   );

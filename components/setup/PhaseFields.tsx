@@ -31,9 +31,14 @@ export function createPhaseSchema(today: LocalDate, previousPhaseDate = '') {
 
 export function PhaseFields({ onPhaseChange }: { onPhaseChange?(phase: Phase): void }) {
   const { field, fieldState } = useController({ name: 'phase' });
+  const { ref, value, onChange } = field;
   return (
     <>
-      <Field hint={t('onboarding.phase.microdosing')} error={fieldState.error?.message}>
+      <Field
+        hint={t('onboarding.phase.microdosing')}
+        error={fieldState.error?.message}
+        focusRef={ref}
+      >
         <Column role="radiogroup" aria-label={t('me.phase')}>
           {PHASES.map((phase) => (
             <ChoiceRow
@@ -42,9 +47,9 @@ export function PhaseFields({ onPhaseChange }: { onPhaseChange?(phase: Phase): v
               icon={PHASE_ICONS[phase]}
               title={t(`common.phase.${phase}`)}
               subtitle={t(`onboarding.phase.description.${phase}`)}
-              isSelected={field.value === phase}
+              isSelected={value === phase}
               onPress={() => {
-                field.onChange(phase);
+                onChange(phase);
                 onPhaseChange?.(phase);
               }}
             />

@@ -67,17 +67,19 @@ type StepperProps = {
 };
 
 function ToleranceStepper({ label, value, min, max, onChange }: StepperProps) {
+  const percentText = t('onboarding.tolerance.percent', { value });
   return (
     <Row justify="space-between" wrap>
       <AppText variant="rowTitle">{label}</AppText>
       <Stepper
         label={label}
+        spokenValue={percentText}
         canDecrease={value > min}
         canIncrease={value < max}
         onStep={(direction) => onChange(value + direction * STEP_PCT)}
       >
         <AppText variant="rowTitle" align="center" style={styles.percent}>
-          {t('onboarding.tolerance.percent', { value })}
+          {percentText}
         </AppText>
       </Stepper>
     </Row>

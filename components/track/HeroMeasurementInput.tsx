@@ -18,8 +18,9 @@ type Props = { metric: Metric; unit: WeightUnit; hint?: string };
 export function HeroMeasurementInput({ metric, unit, hint }: Props) {
   const palette = usePalette();
   const { field, fieldState } = useController({ name: metric });
+  const { ref, value: text, onChange } = field;
   const label = t(`common.metric.${metric}`);
-  const value = parseDecimal(field.value);
+  const value = parseDecimal(text);
   const [step, fractionDigits] = metric === 'visceralFat' ? [1, 0] : [0.1, 1];
   const colors = {
     backgroundColor: palette.inputFill,
@@ -29,19 +30,19 @@ export function HeroMeasurementInput({ metric, unit, hint }: Props) {
     <Field hint={hint} error={fieldState.error?.message}>
       <Stepper
         label={label}
+        spokenValue={text}
         canDecrease={value !== null && value > step}
         canIncrease={value !== null}
-        onStep={(direction) =>
-          field.onChange(((value ?? 0) + direction * step).toFixed(fractionDigits))
-        }
+        onStep={(direction) => onChange(((value ?? 0) + direction * step).toFixed(fractionDigits))}
       >
         <Row fill style={[styles.frame, colors]}>
           <BareInput
+            ref={ref}
             aria-label={label}
-            value={field.value}
-            onChangeText={field.onChange}
+            value={text}
+            onChangeText={onChange}
             keyboardType="decimal-pad"
-            autoFocus={field.value === ''}
+            autoFocus={text === ''}
             selectTextOnFocus
             maxFontSizeMultiplier={1.1}
             style={styles.input}

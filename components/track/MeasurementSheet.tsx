@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
@@ -11,6 +11,7 @@ import { useDeleteWithUndo, useFormWrite } from '@/components/forms/useWrite';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextButton } from '@/components/ui/buttons';
 import { useToast } from '@/components/ui/toast';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { findConflictingWeight } from '@/lib/core/insights/plausibility';
 import type { RecordDraft } from '@/lib/core/model/records';
 import { formatMeasurement, METRICS } from '@/lib/core/model/units';
@@ -22,12 +23,14 @@ import { formatRelativeDate, formatShortDate } from '@/lib/i18n/dates';
 
 /** Route parameters: `id` edits that entry; otherwise `metric` (default weight) leads a new one. */
 export function MeasurementSheet() {
-  const params = useLocalSearchParams<{ id?: string; metric?: string }>();
+  // A reminder tapped while the sheet is open replaces the parameters, but not the form.
+  const [params] = useState(useLocalSearchParams<{ id?: string; metric?: string }>());
   const store = useRecordStore();
   const today = useToday();
   const { unit } = useProfile();
   const { dialogs } = useServices();
   const showToast = useToast();
+  const closeSheet = useCloseSheet();
   const formWrite = useFormWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const [areAllMetricsVisible, setAreAllMetricsVisible] = useState(false);
@@ -65,7 +68,7 @@ export function MeasurementSheet() {
     if (!(await confirmWeight(drafts))) return;
     if (!(await formWrite.runWrite(() => store.saveRecords('measurements', drafts)))) return;
     showToast({ message: t('common.saved') });
-    router.back();
+    closeSheet();
   });
 
   const lastEntryHint =

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { HintText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -21,7 +19,7 @@ import { t } from '@/lib/i18n';
 
 const CHART_HEIGHT = 204;
 const RANGE_DAY_COUNTS = { month: 30, quarter: 91, halfYear: 182, year: 365, all: Infinity };
-type RangeName = keyof typeof RANGE_DAY_COUNTS;
+export type RangeName = keyof typeof RANGE_DAY_COUNTS;
 
 const RANGE_OPTIONS = (Object.keys(RANGE_DAY_COUNTS) as RangeName[]).map((value) => ({
   value,
@@ -46,8 +44,14 @@ function WaistBaseline({ zoneStatus, latestDay }: { zoneStatus: ZoneStatus; late
   );
 }
 
-export function MetricOverview({ metric, status }: { metric: Metric; status: MetricStatus }) {
-  const [range, setRange] = useState<RangeName>('quarter');
+type Props = {
+  metric: Metric;
+  status: MetricStatus;
+  range: RangeName;
+  onRangeChange(range: RangeName): void;
+};
+
+export function MetricOverview({ metric, status, range, onRangeChange }: Props) {
   const { isWeightTrackingPaused } = useProfile();
   const isLosingToGoal = isLosingTowardGoal(useCurrentPhase().phase, status.zoneStatus);
   const zoneStatus = isWeightTrackingPaused ? null : status.zoneStatus;
@@ -69,7 +73,7 @@ export function MetricOverview({ metric, status }: { metric: Metric; status: Met
         label={t('track.range.label')}
         options={RANGE_OPTIONS}
         value={range}
-        onChange={setRange}
+        onChange={onRangeChange}
       />
       {metric === 'waist' && zoneStatus && (
         <WaistBaseline zoneStatus={zoneStatus} latestDay={status.latestDay} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MetricOverview } from './MetricOverview';
+import { MetricOverview, type RangeName } from './MetricOverview';
 
 import { ZoneArtwork } from '@/components/artwork/ZoneArtwork';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
@@ -75,6 +75,7 @@ function FirstEntryPrompt({ metric }: { metric: Metric }) {
 
 export function TrackScreen() {
   const [metric, setMetric] = useState<Metric>('weight');
+  const [range, setRange] = useState<RangeName>('quarter');
   const measurements = useRecords('measurements');
   const entries = useMemo(
     () => measurements.filter((entry) => entry.metric === metric),
@@ -114,9 +115,20 @@ export function TrackScreen() {
         </Row>
       </ScrollView>
       <MonthList
+        // Each metric opens at its chart, not at the scroll offset of the previous one.
+        key={metric}
         records={entries}
         renderRecord={(entry) => <MeasurementRow entry={entry} />}
-        header={status ? <MetricOverview metric={metric} status={status} /> : undefined}
+        header={
+          status ? (
+            <MetricOverview
+              metric={metric}
+              status={status}
+              range={range}
+              onRangeChange={setRange}
+            />
+          ) : undefined
+        }
         emptyState={<FirstEntryPrompt metric={metric} />}
       />
     </TabPage>

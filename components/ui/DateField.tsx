@@ -1,5 +1,5 @@
 import { AppText } from './AppText';
-import { Field, type FieldProps } from './Field';
+import { Field, type FieldProps, type FocusRef } from './Field';
 import { IconButton, TextButton, trailingIconStyle } from './buttons';
 import { Row } from './layout';
 
@@ -12,6 +12,7 @@ import { sizes } from '@/lib/theme/tokens';
 type Props = FieldProps & {
   value: LocalDate | null;
   minimumDate?: LocalDate;
+  focusRef?: FocusRef;
   onChange(value: LocalDate): void;
   /** Makes the date optional. */
   onClear?(): void;
@@ -24,13 +25,14 @@ export function DateField({
   error,
   value,
   minimumDate,
+  focusRef,
   onChange,
   onClear,
 }: Props) {
   const { DatePicker } = useServices();
   const today = useToday();
   return (
-    <Field hint={hint} error={error}>
+    <Field hint={hint} error={error} focusRef={focusRef}>
       <Row justify="space-between" wrap style={{ minHeight: sizes.touchTarget }}>
         <AppText variant="rowTitle">{label}</AppText>
         {value === null ? (

@@ -1,8 +1,16 @@
-import { type PropsWithChildren, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import {
+  type PropsWithChildren,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { AccessibilityInfo, type View } from 'react-native';
 
 import { AppText, HintText } from './AppText';
 import { Icon } from './Icon';
+import { ScrollToFieldContext } from './fieldScroll';
 import { Column, Row } from './layout';
 
 import { sizes } from '@/lib/theme/tokens';
@@ -27,10 +35,20 @@ export function ErrorText({ message }: { message?: string | null }) {
 
 export type FieldProps = { label?: string; hint?: string; error?: string };
 
+/** Takes a form field's `ref`, so that a failed submit scrolls the first invalid field into view. */
+export type FocusRef = Ref<{ focus(): void }>;
+
+type Props = PropsWithChildren<FieldProps & { focusRef?: FocusRef }>;
+
 /** A label above a control, and its hint or error below. */
-export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+export function Field({ label, hint, error, focusRef, children }: Props) {
+  const viewRef = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollToField(viewRef.current) }), [
+    scrollToField,
+  ]);
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       {label ? <AppText variant="rowTitle">{label}</AppText> : null}
       {children}
       {hint && !error ? <HintText>{hint}</HintText> : null}

@@ -5,25 +5,18 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
-import { router } from 'expo-router';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InputComponentContext } from './LabeledInput';
 import { IconButton, trailingIconStyle } from './buttons';
+import { ScrollToFieldContext, useFieldScroll } from './fieldScroll';
 import { Column, Row } from './layout';
 import { PageTitle } from './pages';
+import { useCloseSheet } from './useCloseSheet';
 
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
@@ -39,22 +32,6 @@ function SheetFooter(props: BottomSheetFooterProps) {
   return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
-/** Scrolls the focused input to the top of the sheet once the keyboard is open. */
-function useKeyboardScroll() {
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const contentRef = useRef<View>(null);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - 2 * sizes.row) });
-      });
-    });
-    return () => subscription.remove();
-  }, []);
-  return { scrollRef, contentRef };
-}
-
 type Props = PropsWithChildren<{
   title: string;
   /** Shown beside the close button. */
@@ -65,12 +42,13 @@ type Props = PropsWithChildren<{
   isDirty?: boolean;
 }>;
 
-/** The frame of a route in `app/(sheets)`. Close it with `router.back()`. */
+/** The frame of a route in `app/(sheets)`. Close it with `useCloseSheet`. */
 export function FormSheet({ title, trailing, footer, isDirty = false, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { dialogs } = useServices();
-  const { scrollRef, contentRef } = useKeyboardScroll();
+  const closeSheet = useCloseSheet();
+  const { scrollRef, contentRef, scrollToField } = useFieldScroll<BottomSheetScrollViewMethods>();
   const [footerHeight, setFooterHeight] = useState(sizes.button + spacing.gutter + insets.bottom);
 
   const requestClose = async (): Promise<void> => {
@@ -80,7 +58,7 @@ export function FormSheet({ title, trailing, footer, isDirty = false, children }
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
     };
-    if (!isDirty || (await dialogs.confirm(request))) router.back();
+    if (!isDirty || (await dialogs.confirm(request))) closeSheet();
   };
 
   const footerContent = (
@@ -110,7 +88,12 @@ export function FormSheet({ title, trailing, footer, isDirty = false, children }
   );
 
   return (
-    <GestureHandlerRootView style={styles.root} onAccessibilityEscape={requestClose}>
+    <GestureHandlerRootView
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
+      style={styles.root}
+      onAccessibilityEscape={requestClose}
+    >
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -126,7 +109,7 @@ export function FormSheet({ title, trailing, footer, isDirty = false, children }
           animationConfigs={ANIMATION}
           topInset={insets.top + spacing.md}
           enablePanDownToClose={!isDirty}
-          onClose={() => router.back()}
+          onClose={closeSheet}
           keyboardBlurBehavior="restore"
           backgroundComponent={null}
           handleComponent={SheetHandle}
@@ -140,7 +123,9 @@ export function FormSheet({ title, trailing, footer, isDirty = false, children }
             >
               <PageTitle title={title} trailing={titleActions} />
               <InputComponentContext value={BottomSheetTextInput}>
-                <Column gap="gutter">{children}</Column>
+                <ScrollToFieldContext value={scrollToField}>
+                  <Column gap="gutter">{children}</Column>
+                </ScrollToFieldContext>
               </InputComponentContext>
             </View>
           </BottomSheetScrollView>

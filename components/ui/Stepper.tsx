@@ -10,6 +10,7 @@ import { radii } from '@/lib/theme/tokens';
 
 type Props = PropsWithChildren<{
   label: string;
+  spokenValue?: string;
   onStep(direction: -1 | 1): void;
   canDecrease?: boolean;
   canIncrease?: boolean;
@@ -18,6 +19,7 @@ type Props = PropsWithChildren<{
 /** Minus and plus buttons around `children`, which show the value. */
 export function Stepper({
   label,
+  spokenValue,
   onStep,
   canDecrease = true,
   canIncrease = true,
@@ -34,6 +36,7 @@ export function Stepper({
       <IconButton
         label={t('common.decrease', { label })}
         icon="remove"
+        spokenValue={spokenValue}
         disabled={!canDecrease}
         onPress={() => applyStep(-1)}
         style={style}
@@ -42,6 +45,7 @@ export function Stepper({
       <IconButton
         label={t('common.increase', { label })}
         icon="add"
+        spokenValue={spokenValue}
         disabled={!canIncrease}
         onPress={() => applyStep(1)}
         style={style}

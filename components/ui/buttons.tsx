@@ -71,6 +71,8 @@ type IconButtonProps = ActionProps & {
   icon: IconName;
   color?: ColorName;
   size?: number;
+  /** The value that the button changes, which VoiceOver reads after each press. */
+  spokenValue?: string;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -81,11 +83,13 @@ export function IconButton({
   icon,
   color,
   size = 26,
+  spokenValue,
   style,
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: spokenValue }}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.iconButton, style]}

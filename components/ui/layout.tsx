@@ -1,9 +1,11 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/lib/theme/palette';
 import { type ColorName, radii, sizes, spacing, type SpacingName } from '@/lib/theme/tokens';
 
 type StackProps = ViewProps & {
+  ref?: Ref<View>;
   gap?: SpacingName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

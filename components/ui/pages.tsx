@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, HintText } from './AppText';
 import { Column, Row } from './layout';
+import { useIsLargeText } from './useIsLargeText';
 
 import { usePalette } from '@/lib/theme/palette';
 import { sizes, spacing } from '@/lib/theme/tokens';
@@ -14,7 +15,7 @@ type TitleProps = { title: string; subtitle?: string; trailing?: ReactNode };
 export function PageTitle({ title, subtitle, trailing }: TitleProps) {
   return (
     <Column>
-      <Row justify="space-between" style={styles.titleRow}>
+      <Row justify="space-between" wrap={useIsLargeText()} style={styles.titleRow}>
         <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
@@ -35,7 +36,13 @@ type PageProps = PropsWithChildren<
   }
 >;
 
-type FrameProps = PageProps & { topInset: number; bottomInset: number };
+type FrameProps = PageProps & {
+  topInset: number;
+  bottomInset: number;
+  contentRef?: Ref<View>;
+  /** True inside a `KeyboardAvoidingView`, where a keyboard inset would count the keyboard twice. */
+  isAboveKeyboard?: boolean;
+};
 
 export function PageFrame(props: FrameProps) {
   const {
@@ -43,6 +50,8 @@ export function PageFrame(props: FrameProps) {
     footer,
     isScrollable = true,
     scrollRef,
+    contentRef,
+    isAboveKeyboard = false,
     topInset,
     bottomInset,
     ...title
@@ -55,14 +64,16 @@ export function PageFrame(props: FrameProps) {
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
-          automaticallyAdjustKeyboardInsets
+          automaticallyAdjustKeyboardInsets={!isAboveKeyboard}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.gutter, styles.content, { paddingBottom }]}
+          contentContainerStyle={styles.grow}
         >
-          <PageTitle {...title} />
-          <Column gap="section" style={styles.sections}>
-            {children}
+          <Column ref={contentRef} gap="md" style={[styles.gutter, styles.grow, { paddingBottom }]}>
+            <PageTitle {...title} />
+            <Column gap="section" style={styles.grow}>
+              {children}
+            </Column>
           </Column>
         </ScrollView>
       ) : (
@@ -105,8 +116,7 @@ export const listContentStyle = { paddingHorizontal: spacing.gutter, paddingBott
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.gutter },
-  content: { gap: spacing.md, flexGrow: 1 },
-  sections: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   titleRow: { minHeight: sizes.touchTarget },
   title: { flexShrink: 1 },
   subtitle: { marginBottom: spacing.sm },

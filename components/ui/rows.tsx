@@ -53,10 +53,12 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
   const palette = usePalette();
   const toggle = (
     <Switch
-      aria-label={content.title}
+      // Unlike a view, the native switch ignores `aria-label`.
+      accessibilityLabel={content.title}
       value={value}
       onValueChange={onChange}
       trackColor={{ true: palette.action, false: palette.outline }}
+      style={styles.switch}
     />
   );
   return (
@@ -89,4 +91,8 @@ export function ChoiceRow({ role, isSelected, onPress, ...content }: ChoiceRowPr
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: sizes.row, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.row, paddingVertical: spacing.sm },
+  // On iOS a switch aligns itself to the top of its row.
+  switch: { alignSelf: 'center' },
+});

@@ -128,7 +128,7 @@ export function TrendChart({
             )}
             {touchedPoint && (
               <View style={[styles.readout, { backgroundColor: palette.text }]}>
-                <AppText variant="caption" color="canvas">
+                <AppText variant="caption" color="canvas" maxFontSizeMultiplier={1.3}>
                   {describePoint(touchedPoint, metric, unit)}
                 </AppText>
               </View>

@@ -59,3 +59,34 @@ test('dragging a sheet down closes it', async ({ page }) => {
   await page.mouse.up();
   await expect(title).toBeHidden();
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 375, height: 667 } });
+
+  test('the cautions and the terms are in view before consent', async ({ page }) => {
+    await openPreview(page, '/');
+    await expect(page.getByText(/eating disorder/)).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Terms of use')).toBeInViewport();
+  });
+
+  test('a failed save scrolls to the first invalid field', async ({ page }) => {
+    await openPreview(page, '/check-in', { demo: 'empty' });
+    await page.getByRole('radio', { name: /^Mood 3/ }).click();
+    await page.getByRole('radio', { name: /^Hunger 3/ }).click();
+    await page.getByRole('radio', { name: /^Fullness 3/ }).click();
+    await page.getByRole('textbox', { name: 'Date' }).fill('11 Jan 2027');
+    await page.getByRole('heading', { name: 'Check-in' }).scrollIntoViewIfNeeded();
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('Choose today or an earlier date.')).toBeInViewport();
+  });
+});
+
+test('another metric opens at its chart', async ({ page }) => {
+  await openPreview(page, '/track', { demo: 'oneYear' });
+  const chart = page.getByRole('img', { name: /chart/ });
+  await chart.hover();
+  await page.mouse.wheel(0, 900);
+  await expect(chart).not.toBeInViewport();
+  await page.getByRole('radio', { name: 'Waist' }).click();
+  await expect(chart).toBeInViewport();
+});

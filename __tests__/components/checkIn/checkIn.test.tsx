@@ -50,3 +50,21 @@ test('changing the date of a check-in from the history moves it', async () => {
   await pressControl('Save');
   expect(await readCheckIns(app)).toMatchObject([{ date: '2027-01-09' }]);
 });
+
+test('Undo restores both check-ins after one was moved onto the other', async () => {
+  const earlier = { ...records.checkIns[0], id: '2027-01-09', date: '2027-01-09', mood: 5 };
+  const checkIns = [earlier, ...records.checkIns];
+  const app = await renderApp({ path: `/check-in?date=${TODAY}`, records: { checkIns } });
+  await typeText('Date', '9 Jan 2027');
+  await pressControl('Save');
+  await pressControl('Undo');
+  expect(await readCheckIns(app)).toMatchObject(checkIns);
+});
+
+test('a stepper button reports the new value to VoiceOver', async () => {
+  await renderApp({ path: '/check-in' });
+  await pressControl('Increase Sleep last night');
+  expect(screen.getByLabelText('Increase Sleep last night')).toHaveAccessibilityValue({
+    text: '7.5 hours',
+  });
+});

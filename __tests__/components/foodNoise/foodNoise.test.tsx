@@ -21,7 +21,7 @@ const customTrigger = {
 async function fillRequiredFields({ hungerType = 'Habit', ...options } = {}) {
   const app = await renderApp(options);
   await pressControl('Food noise');
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await pressControl(hungerType, 'radio');
@@ -154,4 +154,18 @@ test('an archived trigger is not offered for a new log', async () => {
   await pressControl('Save');
   await pressControl('Food noise');
   expect(screen.queryByText('Driving home')).toBeNull();
+});
+
+test('a timer that finished before a relaunch plays no haptic', async () => {
+  const app = await logTrigger('Boredom');
+  await pressControl('Start 3-minute timer');
+  app.unmount();
+  const haptics = { ...app.services.haptics, playSuccess: jest.fn() };
+  await renderApp({
+    demo: null,
+    storage: app.storage,
+    now: `${TODAY}T20:00`,
+    services: { haptics },
+  });
+  expect(haptics.playSuccess).not.toHaveBeenCalled();
 });

@@ -72,3 +72,30 @@ test('pausing weight tracking hides the zone and the weigh-in, and keeps food no
   expect(screen.queryByText(/^Yellow|^Weigh in$/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Food noise' })).toBeOnTheScreen();
 });
+
+test('reverting a phase change on the same day resumes the previous phase', async () => {
+  const { storage } = await renderApp({ path: '/me', demo: 'stable' });
+  const { phases } = await readCollections(storage);
+  for (const name of [/Just starting/, /Recently stopped/]) {
+    await pressControl(/^Phase/);
+    await pressControl(name, 'radio');
+    await pressControl('Save');
+  }
+  expect((await readCollections(storage)).phases).toEqual(phases);
+});
+
+test('reverting a goal change on the same day keeps the waist baseline', async () => {
+  const { storage } = await renderApp({ path: '/me', demo: 'stable' });
+  for (const text of ['77', '70']) {
+    await pressControl(/Goal and zones/);
+    await typeText('Goal weight', text);
+    await pressControl('Save');
+  }
+  const [oldGoal, newGoal] = (await readCollections(storage)).goals;
+  expect(newGoal.waistBaselineDate).toBe(oldGoal.waistBaselineDate);
+});
+
+test('a switch has the label property that iOS reads', async () => {
+  await renderApp({ path: '/me' });
+  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Pause weight tracking');
+});

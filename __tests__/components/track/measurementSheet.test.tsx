@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createDailyMeasurements } from '@/__tests__/support/records';
 import {
@@ -137,4 +138,11 @@ test('Undo restores a deleted entry', async () => {
   expect(screen.getByText('No weights yet')).toBeOnTheScreen();
   await pressControl('Undo');
   expect(await readMeasurements(app)).toMatchObject([{ value: 70.4 }]);
+});
+
+test('a weigh-in reminder leaves an open waist sheet and its text in place', async () => {
+  await renderApp({ path: '/weigh-in?metric=waist' });
+  await typeText('Waist', '82');
+  await act(async () => router.navigate('/weigh-in'));
+  expect(screen.getByLabelText('Waist')).toHaveDisplayValue('82');
 });

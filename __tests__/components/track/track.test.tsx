@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDailyMeasurements, createGoal } from '@/__tests__/support/records';
 import { pressControl, renderApp } from '@/__tests__/support/renderApp';
@@ -25,4 +25,13 @@ test('the waist is shown in inches with pounds', async () => {
   await renderApp({ path: '/track', demo: 'pounds' });
   await pressControl('Waist', 'radio');
   expect(screen.getByLabelText(/^Waist chart. 3\d\.\d in on/)).toBeOnTheScreen();
+});
+
+test('the chart draws a dot for each reading and one line', async () => {
+  const measurements = createDailyMeasurements([70, 70.4, 70.2]);
+  await renderApp({ path: '/track', records: { measurements } });
+  const chart = screen.getByLabelText(/^Weight chart/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  const countShapes = (shapeType) => chart.findAll(({ type }) => type === shapeType).length;
+  expect([countShapes('RNSVGCircle'), countShapes('RNSVGPath')]).toEqual([3, 1]);
 });

@@ -1,6 +1,7 @@
 export const checkIn = {
   title: 'Check-in',
   replaces: 'You checked in on this day. Saving replaces it.',
+  replaced: 'Replaced your check-in for {{date}}',
   required: 'Choose one.',
   sleep: 'Sleep last night',
   hours: 'hours',
