@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
@@ -29,12 +29,19 @@ const HUNGER_OPTIONS = HUNGER_TYPES.map((value) => ({
   label: t(`common.hungerType.${value}`),
 }));
 
+/**
+ * A new log returns to Today from these routes. A reminder can open the sheet above any other,
+ * such as a form or a running workout, which must stay open.
+ */
+const DISMISSIBLE_ROUTE_NAMES = ['(tabs)', 'food-noise-history', 'cravings'];
+
 /** Route parameter: `id` edits that log. */
 export function FoodNoiseSheet() {
   const params = useLocalSearchParams<{ id?: string }>();
   const store = useRecordStore();
   const showToast = useToast();
   const closeSheet = useCloseSheet();
+  const navigation = useNavigation();
   const formWrite = useFormWrite();
   const deleteWithUndo = useDeleteWithUndo();
   const [log] = useState(() =>
@@ -46,8 +53,9 @@ export function FoodNoiseSheet() {
   const submitLog = form.handleSubmit(async (values) => {
     if (!(await formWrite.runWrite(() => saveLog(values)))) return;
     showToast({ message: t('common.saved') });
-    if (log) closeSheet();
-    else router.dismissTo('/');
+    const previousRouteName = navigation.getState()?.routes.at(-2)?.name ?? '';
+    if (!log && DISMISSIBLE_ROUTE_NAMES.includes(previousRouteName)) router.dismissTo('/');
+    else closeSheet();
   });
 
   const timeButton = (

@@ -19,7 +19,7 @@ const STATEMENTS: { icon: IconName; text: string }[] = [
   { icon: 'heart-outline', text: t('common.eatingDisorderCaution') },
 ];
 
-const ARTWORK_HEIGHT = 130;
+const ARTWORK_HEIGHT = 170;
 /** In a shorter window the artwork would push the cautions out of view. */
 const MIN_WINDOW_HEIGHT_FOR_ARTWORK = 800;
 

@@ -70,14 +70,12 @@ test.describe('on a small phone', () => {
   });
 
   test('a failed save scrolls to the first invalid field', async ({ page }) => {
-    await openPreview(page, '/check-in', { demo: 'empty' });
-    await page.getByRole('radio', { name: /^Mood 3/ }).click();
-    await page.getByRole('radio', { name: /^Hunger 3/ }).click();
-    await page.getByRole('radio', { name: /^Fullness 3/ }).click();
-    await page.getByRole('textbox', { name: 'Date' }).fill('11 Jan 2027');
-    await page.getByRole('heading', { name: 'Check-in' }).scrollIntoViewIfNeeded();
+    await openPreview(page, '/food-noise', { demo: 'empty' });
+    await page.getByRole('checkbox', { name: '+ Your own' }).click();
+    await page.mouse.wheel(0, 900);
+    await expect(page.getByRole('slider')).not.toBeInViewport();
     await getButton(page, 'Save').click();
-    await expect(page.getByText('Choose today or an earlier date.')).toBeInViewport();
+    await expect(page.getByRole('slider')).toBeInViewport();
   });
 });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   advanceTime,
@@ -18,13 +19,17 @@ const customTrigger = {
   isArchived: false,
 };
 
-async function fillRequiredFields({ hungerType = 'Habit', ...options } = {}) {
-  const app = await renderApp(options);
-  await pressControl('Food noise');
+async function chooseRequiredValues(hungerType = 'Habit') {
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await pressControl(hungerType, 'radio');
+}
+
+async function fillRequiredFields({ hungerType = 'Habit', ...options } = {}) {
+  const app = await renderApp(options);
+  await pressControl('Food noise');
+  await chooseRequiredValues(hungerType);
   return app;
 }
 
@@ -168,4 +173,16 @@ test('a timer that finished before a relaunch plays no haptic', async () => {
     services: { haptics },
   });
   expect(haptics.playSuccess).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['/me', '/'],
+  ['/food-noise-history', '/'],
+  ['/weigh-in', '/weigh-in'],
+])('a log opened by a reminder above %s returns to %s', async (path, expectedPath) => {
+  const app = await renderApp({ path });
+  await act(async () => router.navigate('/food-noise'));
+  await chooseRequiredValues();
+  await pressControl('Save');
+  expect(app.getPathname()).toBe(expectedPath);
 });
