@@ -2,8 +2,6 @@ import json
 from collections.abc import Awaitable, Callable
 from typing import Any
 
-from django.utils.http import parse_header_parameters
-
 from community.errors import HTTP_STATUS_BY_CODE, ErrorCode, build_error_body
 
 Message = dict[str, Any]
@@ -22,12 +20,6 @@ class RequestGuardMiddleware:
         self.max_body_bytes = max_body_bytes
 
     async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
-        # WSGI would merge a client's X_Forwarded_For into the proxy's X-Forwarded-For.
-        headers = [(name, value) for name, value in scope["headers"] if b"_" not in name]
-        if not is_content_type_parsable(headers):
-            await send_error(send, ErrorCode.UNSUPPORTED_MEDIA_TYPE)
-            return
-
         body = b""
         has_more_body = True
         while has_more_body:
@@ -43,17 +35,22 @@ class RequestGuardMiddleware:
         async def receive_buffered_body() -> Message:
             return {"type": "http.request", "body": body}
 
+        headers = sanitize_headers(scope["headers"])
         await self.application(scope | {"headers": headers}, receive_buffered_body, send)
 
 
-def is_content_type_parsable(headers: list[tuple[bytes, bytes]]) -> bool:
-    """Django parses Content-Type outside its error handling, so a failure there is a 500."""
-    content_type = b",".join(value for name, value in headers if name == b"content-type")
-    try:
-        parse_header_parameters(content_type.decode("latin-1"))
-    except ValueError:
-        return False
-    return True
+def sanitize_headers(headers: list[tuple[bytes, bytes]]) -> list[tuple[bytes, bytes]]:
+    """Drop the headers with an underscore in their name, and the parameters of Content-Type.
+
+    WSGI would merge a client's X_Forwarded_For into the proxy's X-Forwarded-For. Django applies
+    Content-Type's parameters outside its error handling, so a bad charset would be a 500; every
+    body that the server accepts is UTF-8.
+    """
+    return [
+        (name, value.partition(b";")[0] if name == b"content-type" else value)
+        for name, value in headers
+        if b"_" not in name
+    ]
 
 
 async def send_error(send: Send, code: ErrorCode) -> None:

@@ -71,10 +71,13 @@ def test_oversized_body_is_refused_before_it_is_complete(deployment):
         assert client.recv(1024).startswith(b"HTTP/1.1 413")
 
 
-def test_unparsable_content_type_gets_415(deployment):
-    headers = {"Content-Type": "application/json; name*=unknown-encoding''%41"}
-    response = deployment.send_request("POST", "/posts", create_token(), headers=headers, data="{}")
-    assert get_error(response) == (415, "unsupported_media_type")
+@pytest.mark.parametrize("parameter", ["charset=hex", "name*=unknown-encoding''%41"])
+def test_content_type_parameter_is_ignored(deployment, parameter):
+    headers = {"Content-Type": f"application/json; {parameter}"}
+    response = deployment.send_request(
+        "POST", "/posts?unused=%ff", create_token(), headers=headers, data='{"body": "é"}'.encode()
+    )
+    assert (response.status_code, response.json()["body"]) == (201, "é")
 
 
 def test_header_with_underscores_does_not_change_the_client_address(deployment):
