@@ -2,8 +2,9 @@ import logging
 from unittest.mock import patch
 
 import pytest
-from django.db import OperationalError
+from django.db import IntegrityError, OperationalError
 
+from community import tasks
 from community.errors import HTTP_STATUS_BY_CODE, ErrorCode
 from config.log_formatter import RedactingFormatter
 from tests.helpers import get_error
@@ -77,3 +78,11 @@ def test_logged_exception_omits_its_message():
     line = RedactingFormatter().format(record)
     assert "ValueError" in line
     assert "post text" not in line
+
+
+def test_logged_task_failure_omits_the_exception_message(caplog):
+    error = IntegrityError("Failing row contains (post text)")
+    with patch("community.services.notifications.send_hidden_post_notice", side_effect=error):
+        tasks.sweep_moderation_queue.apply()
+    [record] = caplog.records
+    assert "post text" not in RedactingFormatter().format(record)
