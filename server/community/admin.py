@@ -9,11 +9,13 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.http import HttpRequest
 from rest_framework.authtoken.models import TokenProxy
 
+from community.login_form import ThrottledLoginForm
 from community.models import Identity, Post, PostStatus, Report
 from community.services.moderation import ban_identity, review_post
 
 admin.site.site_header = admin.site.site_title = "Evenkeel moderation"
 admin.site.site_url = None
+admin.site.login_form = ThrottledLoginForm
 admin.site.disable_action("delete_selected")
 # A moderator who could read tokens could post as any member.
 admin.site.unregister([Group, TokenProxy])

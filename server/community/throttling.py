@@ -8,7 +8,6 @@ import ipaddress
 import logging
 import math
 from datetime import UTC, datetime
-from typing import TYPE_CHECKING
 
 from django.core.cache import BaseCache, caches
 from django.db.models import QuerySet
@@ -20,9 +19,6 @@ from rest_framework.throttling import SimpleRateThrottle
 
 from community.errors import CommunityError, ErrorCode
 from community.models import Post, Report
-
-if TYPE_CHECKING:
-    from rest_framework.views import APIView
 
 logger = logging.getLogger(__name__)
 
@@ -60,30 +56,40 @@ class ReportRateThrottle(RowHistoryThrottle):
     error_code = ErrorCode.REPORT_RATE_LIMITED
 
 
-class IdentityRateThrottle(SimpleRateThrottle):
+class AddressRateThrottle(SimpleRateThrottle):
     """A fixed window per client address, counted atomically under an HMAC of the address."""
 
-    scope = "identities"
+    scope: str
     num_requests: int
     duration: int
 
-    def allow_request(self, request: Request, view: "APIView") -> bool:
-        window_index, elapsed_seconds = divmod(timezone.now().timestamp(), self.duration)
+    def allow_request(self, request: Request, view: object = None) -> bool:
+        self.now = timezone.now().timestamp()
+        window_index = self.now // self.duration
         network = get_client_network(self.get_ident(request) or "")
         digest = salted_hmac(self.scope, f"{window_index}:{network}", algorithm="sha256")
         key = f"{self.scope}:{digest.hexdigest()}"
         try:
             request_count = self.increment_counter(caches["default"], key)
         except RedisError:
-            logger.warning("Redis is unavailable; counting new identities per process.")
+            logger.warning("Redis is unavailable; counting %s per process.", self.scope)
             request_count = self.increment_counter(caches["process"], key)
-        if request_count > self.num_requests:
-            raise RateLimitError(ErrorCode.IDENTITY_RATE_LIMITED, self.duration - elapsed_seconds)
-        return True
+        return request_count <= self.num_requests
+
+    def wait(self) -> float:
+        return self.duration - self.now % self.duration
 
     def increment_counter(self, cache: BaseCache, key: str) -> int:
         cache.add(key, 0, timeout=self.duration + 60)
         return cache.incr(key)
+
+
+class IdentityRateThrottle(AddressRateThrottle):
+    scope = "identities"
+
+
+class LoginRateThrottle(AddressRateThrottle):
+    scope = "logins"
 
 
 def get_client_network(address: str) -> str:

@@ -177,6 +177,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_RATES": {
         "identities": f"{read_integer('IDENTITIES_PER_HOUR', '20')}/hour",
+        "logins": "20/hour",
         "posts": "5/hour",
         "reports": f"{read_integer('REPORTS_PER_DAY', '10')}/day",
     },

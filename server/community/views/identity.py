@@ -1,3 +1,5 @@
+from typing import NoReturn
+
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -9,7 +11,7 @@ from community.errors import ErrorCode
 from community.openapi import TOKEN_ERRORS, document_operation
 from community.serializers.outputs import IdentitySerializer
 from community.services.identities import create_identity, delete_identity
-from community.throttling import IdentityRateThrottle
+from community.throttling import IdentityRateThrottle, RateLimitError
 
 
 class IdentityView(APIView):
@@ -20,6 +22,9 @@ class IdentityView(APIView):
 
     def get_throttles(self) -> list[BaseThrottle]:
         return [IdentityRateThrottle()] if self.request.method == "POST" else []
+
+    def throttled(self, request: Request, wait: float) -> NoReturn:
+        raise RateLimitError(ErrorCode.IDENTITY_RATE_LIMITED, wait)
 
     @document_operation(
         "createIdentity", {201: IdentitySerializer}, [ErrorCode.IDENTITY_RATE_LIMITED], auth=[]
