@@ -15,6 +15,8 @@ from community.services.moderation import ban_identity, review_post
 
 admin.site.site_header = admin.site.site_title = "Evenkeel moderation"
 admin.site.site_url = None
+# The sidebar would take the width that the text of a post needs.
+admin.site.enable_nav_sidebar = False
 admin.site.login_form = ThrottledLoginForm
 admin.site.disable_action("delete_selected")
 # A moderator who could read tokens could post as any member.
@@ -48,7 +50,8 @@ class QueueFilter(admin.SimpleListFilter):
         ]
 
     def value(self) -> str:
-        return super().value() or "hidden"
+        value = super().value()
+        return value if value and value in dict(self.lookup_choices) else "hidden"
 
     def choices(self, changelist: Any) -> Iterator[Any]:
         choices = super().choices(changelist)
@@ -60,15 +63,24 @@ class QueueFilter(admin.SimpleListFilter):
             return posts
         if self.value() == "reported":
             has_report = Exists(Report.objects.filter(post=OuterRef("id")))
-            return posts.filter(has_report, status=PostStatus.VISIBLE)
+            return posts.filter(has_report, status=PostStatus.VISIBLE, is_approved=False)
         return posts.filter(status=self.value())
 
 
 @admin.register(Post)
 class PostAdmin(ActionOnlyAdmin):
-    list_display = ["created_at", "handle", "body", "count_reports", "status", "is_approved"]
+    list_display = ["created_at", "handle", "body", "count_reports", "status"]
     list_filter = [QueueFilter]
-    fields = ["created_at", "handle", "body", "tag", "reply_to", "count_reports", "status"]
+    fields = [
+        "created_at",
+        "handle",
+        "body",
+        "tag",
+        "reply_to",
+        "count_reports",
+        "status",
+        "is_approved",
+    ]
     search_fields = ["handle__exact"]
     search_help_text = "Search by exact handle."
     ordering = ["-created_at"]
@@ -83,17 +95,11 @@ class PostAdmin(ActionOnlyAdmin):
 
     @admin.action(description="Restore selected posts")
     def restore_posts(self, request: HttpRequest, posts: QuerySet[Post]) -> None:
-        for post in posts:
-            review_post(post.id, is_approved=True)
-            self.log_change(request, post, "Restored.")
-        self.message_user(request, f"Posts restored: {len(posts)}.")
+        self.review_posts(request, posts, is_approved=True)
 
     @admin.action(description="Remove selected posts")
     def remove_posts(self, request: HttpRequest, posts: QuerySet[Post]) -> None:
-        for post in posts:
-            review_post(post.id, is_approved=False)
-            self.log_change(request, post, "Removed.")
-        self.message_user(request, f"Posts removed: {len(posts)}.")
+        self.review_posts(request, posts, is_approved=False)
 
     @admin.action(description="Ban the authors and remove all their posts")
     def ban_authors(self, request: HttpRequest, posts: QuerySet[Post]) -> None:
@@ -102,6 +108,17 @@ class PostAdmin(ActionOnlyAdmin):
             ban_identity(author_id)
         self.remove_posts(request, posts)
         self.message_user(request, f"Authors banned: {len(author_ids)}.")
+
+    def review_posts(
+        self, request: HttpRequest, posts: QuerySet[Post], *, is_approved: bool
+    ) -> None:
+        outcome = "restored" if is_approved else "removed"
+        reviewed_count = 0
+        for post in posts:
+            if review_post(post.id, is_approved=is_approved):
+                self.log_change(request, post, f"Post {outcome}.")
+                reviewed_count += 1
+        self.message_user(request, f"Posts {outcome}: {reviewed_count} of {len(posts)}.")
 
 
 @admin.register(Identity)

@@ -46,6 +46,15 @@ def test_reported_filter_lists_visible_posts_with_a_report(moderator, author, po
     assert get_listed_posts(moderator, queue="reported") == [post]
 
 
+def test_restored_post_leaves_the_reported_filter(moderator, hidden_post):
+    run_action(moderator, "restore_posts", hidden_post.id)
+    assert get_listed_posts(moderator, queue="reported") == []
+
+
+def test_unknown_filter_value_lists_hidden_posts(moderator, hidden_post):
+    assert get_listed_posts(moderator, queue="\x00") == [hidden_post]
+
+
 @pytest.mark.parametrize("suffix", ["?queue=all", "{id}/change/"])
 def test_post_text_is_escaped(moderator, author, suffix):
     post = author.store_post(body="<script>alert(1)</script>")
@@ -70,6 +79,12 @@ def test_post_deleted_by_its_author_cannot_be_restored(moderator, author, post):
     author.delete(f"/posts/{post.id}")
     run_action(moderator, "restore_posts", post.id, f"{QUEUE_PATH}?queue=all")
     assert get_feed(author) == []
+
+
+def test_post_deleted_by_its_author_is_not_reported_as_restored(moderator, author, post):
+    author.delete(f"/posts/{post.id}")
+    run_action(moderator, "restore_posts", post.id, f"{QUEUE_PATH}?queue=all")
+    assert "Posts restored: 0 of 1." in moderator.get(QUEUE_PATH).text
 
 
 def test_remove_takes_the_post_out_of_the_queue(moderator, guest, hidden_post):

@@ -33,12 +33,17 @@ def report_post(reporter: Identity, post_id: UUID) -> None:
 
 
 @transaction.atomic
-def review_post(post_id: UUID, *, is_approved: bool) -> None:
-    """Restore or remove a post. Reports never hide an approved post again."""
+def review_post(post_id: UUID, *, is_approved: bool) -> bool:
+    """Restore or remove a post, or return False if its author deleted it.
+
+    Reports never hide an approved post again.
+    """
     post = lock_post(Post.objects.all(), post_id)
-    if post.status != PostStatus.DELETED:
-        post.is_approved = is_approved
-        save_with_status(post, PostStatus.VISIBLE if is_approved else PostStatus.REMOVED)
+    if post.status == PostStatus.DELETED:
+        return False
+    post.is_approved = is_approved
+    save_with_status(post, PostStatus.VISIBLE if is_approved else PostStatus.REMOVED)
+    return True
 
 
 def ban_identity(identity_id: UUID) -> None:
