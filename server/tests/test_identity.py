@@ -26,6 +26,10 @@ def test_new_token_authenticates(guest):
     assert guest.get("/community/mutes").status_code == 200
 
 
+def test_response_with_the_token_is_not_cacheable(guest):
+    assert guest.post(PATH)["Cache-Control"] == "no-store"
+
+
 def test_stale_token_does_not_block_creation(guest):
     assert guest.post(PATH, HTTP_AUTHORIZATION="Bearer stale").status_code == 201
 

@@ -31,7 +31,9 @@ class IdentityView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Create an anonymous identity. An Authorization header is ignored."""
-        return Response(IdentitySerializer(create_identity()).data, status=201)
+        body = IdentitySerializer(create_identity()).data
+        # The token belongs in the keychain, not in the client's HTTP cache on disk.
+        return Response(body, status=201, headers={"Cache-Control": "no-store"})
 
     @document_operation("deleteIdentity", {204: None}, TOKEN_ERRORS, auth=[{"tokenAuth": []}])
     def delete(self, request: Request) -> Response:
