@@ -9,13 +9,15 @@ export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const DEV_SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'server');
 const PYTHON = path.join(SERVER_DIRECTORY, '.venv', 'bin', 'python');
-const LOCAL_POSTGRESQL_URL = 'postgres:///postgres';
+const POSTGRESQL_URL = process.env.DATABASE_URL || 'postgres:///postgres';
+const INVALID_URL_MESSAGE =
+  'DATABASE_URL must have the form postgres://user:password@host:5432/name, or be unset.';
 const MISSING_PACKAGES_MESSAGE =
   "The server's Python packages are missing. Install them with: poetry -C server install";
 
 /** DATABASE_URL selects the PostgreSQL server; `database` replaces its database name. */
 function buildEnvironment({ port, database }) {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? LOCAL_POSTGRESQL_URL);
+  const databaseUrl = new URL(POSTGRESQL_URL);
   databaseUrl.pathname = `/${database}`;
   return {
     ...process.env,
@@ -47,6 +49,10 @@ export function createShutdownController() {
   return controller;
 }
 
+function isPostgresqlUrl(url) {
+  return URL.canParse(url) && ['postgres:', 'postgresql:'].includes(new URL(url).protocol);
+}
+
 async function hasServerPackages(signal) {
   if (!existsSync(PYTHON)) return false;
   const args = ['-c', 'import corsheaders, django, psycopg, uvicorn'];
@@ -55,6 +61,10 @@ async function hasServerPackages(signal) {
 
 /** Creates, migrates and seeds the database. On failure, prints what to do and returns false. */
 export async function prepareServer({ shouldReset = false, shouldSeed = true, signal, ...target }) {
+  if (!isPostgresqlUrl(POSTGRESQL_URL)) {
+    console.error(INVALID_URL_MESSAGE);
+    return false;
+  }
   if (!(await hasServerPackages(signal))) {
     if (!signal.aborted) console.error(MISSING_PACKAGES_MESSAGE);
     return false;
