@@ -1,4 +1,5 @@
 import uuid
+from collections.abc import Sequence
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -89,6 +90,9 @@ class Post(models.Model):
     is_approved = models.BooleanField("approved by a moderator", default=False)
     moderator_notified_at = models.DateTimeField(null=True)
 
+    # Not a column: `annotate_viewer_reactions` sets it when the request has a token.
+    viewer_reaction_kinds: Sequence[str] = ()
+
     class Meta:
         indexes = [
             models.Index(
@@ -131,7 +135,7 @@ class Reaction(models.Model):
 
     class Meta:
         constraints = [
-            # Its index also serves the lookup of a viewer's reactions to one page of posts.
+            # Its index also serves the lookup of a viewer's reactions to a post.
             models.UniqueConstraint(name="reaction_unique", fields=["identity", "post", "kind"]),
             models.CheckConstraint(name="reaction_kind", condition=Q(kind__in=ReactionKind.values)),
         ]

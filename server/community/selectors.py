@@ -1,32 +1,24 @@
-from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
 
 from community.errors import CommunityError, ErrorCode
 from community.models import Identity, Post, PostStatus, Reaction
 
-
-@dataclass(frozen=True)
-class ViewerState:
-    """The parts of a response that depend on who asks."""
-
-    identity_id: UUID | None
-    reaction_kinds_by_post: dict[UUID, list[str]]
-
-    def is_author(self, post: Post) -> bool:
-        return self.identity_id is not None and post.author_id == self.identity_id
-
-    def get_reaction_kinds(self, post: Post) -> list[str]:
-        return self.reaction_kinds_by_post.get(post.id, [])
+# Built once, because resolving a filter's field names is a large part of a request. The functions
+# below return copies, so these never hold results.
+_VISIBLE_POSTS = Post.objects.filter(status=PostStatus.VISIBLE)
+_FEED_POSTS = _VISIBLE_POSTS.filter(reply_to=None)
+_REACTION_KINDS = Reaction.objects.filter(post=OuterRef("id")).values("kind")
 
 
 def get_visible_posts() -> QuerySet[Post]:
-    return Post.objects.filter(status=PostStatus.VISIBLE)
+    return _VISIBLE_POSTS.all()
 
 
 def get_feed_posts() -> QuerySet[Post]:
-    return Post.objects.filter(status=PostStatus.VISIBLE, reply_to=None)
+    return _FEED_POSTS.all()
 
 
 def get_post(posts: QuerySet[Post], post_id: UUID) -> Post:
@@ -36,14 +28,16 @@ def get_post(posts: QuerySet[Post], post_id: UUID) -> Post:
         raise CommunityError(ErrorCode.POST_NOT_FOUND) from None
 
 
-def get_viewer_state(viewer: Identity | None, posts: list[Post]) -> ViewerState:
+def annotate_viewer_reactions(posts: QuerySet[Post], viewer: Identity | None) -> QuerySet[Post]:
+    """Read `viewer_reaction_kinds` in the same query as the counts, so that the two agree."""
     if viewer is None:
-        return ViewerState(None, {})
-    kinds_by_post: dict[UUID, list[str]] = {}
-    reactions = Reaction.objects.filter(identity=viewer, post__in=[post.id for post in posts])
-    for post_id, kind in sorted(reactions.values_list("post_id", "kind")):
-        kinds_by_post.setdefault(post_id, []).append(kind)
-    return ViewerState(viewer.id, kinds_by_post)
+        return posts
+    kinds = ArraySubquery(_REACTION_KINDS.filter(identity_id=viewer.id))
+    return posts.annotate(viewer_reaction_kinds=kinds)  # type: ignore[no-redef]
+
+
+def get_post_for_viewer(posts: QuerySet[Post], post_id: UUID, viewer: Identity | None) -> Post:
+    return get_post(annotate_viewer_reactions(posts, viewer), post_id)
 
 
 def get_muted_identities(identity: Identity) -> QuerySet[Identity]:

@@ -63,5 +63,5 @@ def test_stale_token_is_rejected(guest):
 def test_query_count_is_constant(author, reader, django_assert_num_queries, post_count):
     for _ in range(post_count):
         reader.put(f"/posts/{author.store_post().id}/reactions/heart")
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         reader.get("/posts")

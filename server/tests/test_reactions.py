@@ -56,3 +56,19 @@ def test_database_rejects_a_duplicate(reader, post, heart_path):
     reader.put(heart_path)
     with pytest.raises(IntegrityError):
         post.reactions.create(identity=reader.identity, kind="heart")
+
+
+def test_single_post_shows_the_viewers_kinds(reader, post):
+    reader.put(f"/posts/{post.id}/reactions/heart")
+    assert reader.get(f"/posts/{post.id}").json()["myReactions"] == ["heart"]
+
+
+def test_thread_shows_the_viewers_kinds(author, reader, post):
+    reader.put(f"/posts/{author.store_post(reply_to=post).id}/reactions/clap")
+    [reply] = reader.get(f"/posts/{post.id}/replies").json()["results"]
+    assert reply["myReactions"] == ["clap"]
+
+
+def test_retried_post_shows_the_authors_kinds(author, post):
+    author.put(f"/posts/{post.id}/reactions/strong")
+    assert author.send_post(post.body, id=post.id).json()["myReactions"] == ["strong"]

@@ -9,7 +9,6 @@ from rest_framework.authtoken.models import Token
 from community.errors import ErrorCode
 from community.models import Identity, Post, PostTag, ReactionKind
 from community.pagination import Page
-from community.selectors import ViewerState
 
 REACTION_VERSION_HELP = "Increases with every change to reactionCounts; ignore a lower value."
 
@@ -64,10 +63,10 @@ class PostSerializer(PublicPostSerializer):
     myReactions = serializers.ListField(child=serializers.ChoiceField(ReactionKind.choices))
 
     def to_representation(self, post: Post) -> dict[str, Any]:
-        viewer: ViewerState = self.context["viewer"]
+        viewer: Identity | None = self.context["viewer"]
         return super().to_representation(post) | {
-            "isMine": viewer.is_author(post),
-            "myReactions": viewer.get_reaction_kinds(post),
+            "isMine": viewer is not None and post.author_id == viewer.id,
+            "myReactions": sorted(post.viewer_reaction_kinds),
         }
 
 
@@ -89,8 +88,7 @@ class ReactionStateSerializer(PublicReactionStateSerializer):
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(ReactionKind.choices)))
     def get_my_reactions(self, post: Post) -> list[str]:
-        viewer: ViewerState = self.context["viewer"]
-        return viewer.get_reaction_kinds(post)
+        return sorted(post.viewer_reaction_kinds)
 
 
 class MuteSerializer(serializers.Serializer[Identity]):

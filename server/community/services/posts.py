@@ -7,7 +7,7 @@ from community.content_filter import check_content
 from community.errors import CommunityError, ErrorCode
 from community.events import publish_event
 from community.models import Identity, Post, PostStatus
-from community.selectors import get_feed_posts
+from community.selectors import annotate_viewer_reactions, get_feed_posts
 from community.serializers.events import PostCreatedEventSerializer, PostHiddenEventSerializer
 from community.services.locks import lock_identity, lock_post, lock_unbanned_identity
 from community.throttling import PostRateThrottle
@@ -25,7 +25,8 @@ class NewPost:
 def create_post(author: Identity, new_post: NewPost) -> tuple[Post, bool]:
     """Return the post, and False when an earlier attempt with the same id already stored it."""
     lock_unbanned_identity(author)
-    if stored_post := author.posts.filter(**vars(new_post)).first():
+    identical_posts = author.posts.filter(**vars(new_post))
+    if stored_post := annotate_viewer_reactions(identical_posts, author).first():
         return stored_post, False
 
     check_content(new_post.body)

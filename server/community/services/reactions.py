@@ -4,7 +4,7 @@ from django.db import transaction
 
 from community.events import publish_event
 from community.models import Identity, Post
-from community.selectors import get_visible_posts
+from community.selectors import get_post_for_viewer, get_visible_posts
 from community.serializers.events import ReactionChangedEventSerializer
 from community.services.locks import lock_post, lock_unbanned_identity
 
@@ -17,7 +17,7 @@ def set_reaction(identity: Identity, post_id: UUID, kind: str, *, is_present: bo
         add_reaction(post, identity.id, kind)
     else:
         remove_reaction(post, identity.id, kind)
-    return post
+    return get_post_for_viewer(get_visible_posts(), post_id, identity)
 
 
 def add_reaction(locked_post: Post, identity_id: UUID, kind: str) -> None:

@@ -7,10 +7,16 @@ from rest_framework.views import APIView
 
 from community.authentication import get_viewer, require_identity
 from community.errors import ErrorCode
-from community.models import Post
+from community.models import Identity, Post
 from community.openapi import POST_PATH_ERRORS, TOKEN_ERRORS, document_operation
 from community.pagination import Page, get_page_after, get_page_before
-from community.selectors import get_feed_posts, get_post, get_viewer_state, get_visible_posts
+from community.selectors import (
+    annotate_viewer_reactions,
+    get_feed_posts,
+    get_post,
+    get_post_for_viewer,
+    get_visible_posts,
+)
 from community.serializers.inputs import (
     FeedQuerySerializer,
     NewPostSerializer,
@@ -34,20 +40,19 @@ CREATE_ERRORS = [
 ]
 
 
-def build_page_response(request: Request, page: Page) -> Response:
-    viewer = get_viewer_state(get_viewer(request), page.results)
+def build_page_response(page: Page, viewer: Identity | None) -> Response:
     return Response(PostPageSerializer(page, context={"viewer": viewer}).data)
 
 
-def build_post_response(request: Request, post: Post, status: int = 200) -> Response:
-    viewer = get_viewer_state(get_viewer(request), [post])
+def build_post_response(post: Post, viewer: Identity | None, status: int = 200) -> Response:
     return Response(PostSerializer(post, context={"viewer": viewer}).data, status=status)
 
 
 def handle_new_post(request: Request, reply_to_id: UUID | None) -> Response:
     new_post = NewPost(**validate_input(NewPostSerializer, request.data), reply_to_id=reply_to_id)
-    post, is_created = create_post(require_identity(request), new_post)
-    return build_post_response(request, post, status=201 if is_created else 200)
+    author = require_identity(request)
+    post, is_created = create_post(author, new_post)
+    return build_post_response(post, author, status=201 if is_created else 200)
 
 
 class FeedView(APIView):
@@ -62,7 +67,9 @@ class FeedView(APIView):
     def get(self, request: Request) -> Response:
         """List posts, newest first, 20 a page. Replies are not included."""
         cursor = validate_input(FeedQuerySerializer, request.query_params).get("before")
-        return build_page_response(request, get_page_before(get_feed_posts(), cursor))
+        viewer = get_viewer(request)
+        posts = annotate_viewer_reactions(get_feed_posts(), viewer)
+        return build_page_response(get_page_before(posts, cursor), viewer)
 
     @document_operation(
         "createPost", CREATE_RESPONSES, CREATE_ERRORS + TOKEN_ERRORS, request=NewPostSerializer
@@ -78,7 +85,8 @@ class PostView(APIView):
     @document_operation("getPost", {200: PostSerializer}, POST_PATH_ERRORS)
     def get(self, request: Request, id: UUID) -> Response:
         """Get one visible post or reply."""
-        return build_post_response(request, get_post(get_visible_posts(), id))
+        viewer = get_viewer(request)
+        return build_post_response(get_post_for_viewer(get_visible_posts(), id, viewer), viewer)
 
     @document_operation("deletePost", {204: None}, [*POST_PATH_ERRORS, ErrorCode.NOT_POST_AUTHOR])
     def delete(self, request: Request, id: UUID) -> Response:
@@ -100,7 +108,9 @@ class RepliesView(APIView):
         """List the replies to a post, oldest first, 20 a page."""
         cursor = validate_input(RepliesQuerySerializer, request.query_params).get("after")
         replies = get_visible_posts().filter(reply_to=get_post(get_feed_posts(), id))
-        return build_page_response(request, get_page_after(replies, cursor))
+        viewer = get_viewer(request)
+        page = get_page_after(annotate_viewer_reactions(replies, viewer), cursor)
+        return build_page_response(page, viewer)
 
     @document_operation(
         "createReply", CREATE_RESPONSES, CREATE_ERRORS + POST_PATH_ERRORS, request=NewPostSerializer

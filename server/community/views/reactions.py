@@ -8,7 +8,6 @@ from rest_framework.views import APIView
 from community.authentication import require_identity
 from community.errors import ErrorCode
 from community.openapi import POST_PATH_ERRORS, document_operation
-from community.selectors import get_viewer_state
 from community.serializers.inputs import ReactionPathSerializer, validate_input
 from community.serializers.outputs import ReactionStateSerializer
 from community.services.reactions import set_reaction
@@ -21,10 +20,8 @@ KIND_PARAMETER = OpenApiParameter(
 
 def handle_reaction(request: Request, post_id: UUID, kind: str, *, is_present: bool) -> Response:
     validate_input(ReactionPathSerializer, {"kind": kind})
-    identity = require_identity(request)
-    post = set_reaction(identity, post_id, kind, is_present=is_present)
-    viewer = get_viewer_state(identity, [post])
-    return Response(ReactionStateSerializer(post, context={"viewer": viewer}).data)
+    post = set_reaction(require_identity(request), post_id, kind, is_present=is_present)
+    return Response(ReactionStateSerializer(post).data)
 
 
 @extend_schema(parameters=[KIND_PARAMETER])
