@@ -22,8 +22,12 @@ module.exports = {
   ios: {
     bundleIdentifier: 'app.evenkeel',
     config: { usesNonExemptEncryption: false },
-    // The default would lose the diary on a new phone when sync is off.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // The default would lose the diary on a new phone when sync is off.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // Plain HTTP reaches only the local network, where the development server runs.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: privacyManifest,
   },
   plugins: [
