@@ -20,6 +20,11 @@ class RequestGuardMiddleware:
         self.max_body_bytes = max_body_bytes
 
     async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
+        # PostgreSQL cannot compare text with a NUL, which the admin's filters would pass to it.
+        if b"%00" in scope["query_string"]:
+            await send_error(send, ErrorCode.INVALID_REQUEST)
+            return
+
         body = b""
         has_more_body = True
         while has_more_body:

@@ -80,6 +80,11 @@ def test_content_type_parameter_is_ignored(deployment, parameter):
     assert (response.status_code, response.json()["body"]) == (201, "é")
 
 
+def test_nul_in_the_query_gets_400(deployment):
+    response = deployment.send_request("GET", "/health?handle=%00")
+    assert get_error(response) == (400, "invalid_request")
+
+
 def test_header_with_underscores_does_not_change_the_client_address(deployment):
     for index in range(21):
         headers = {"X-Forwarded-For": "192.0.2.88", "X_Forwarded_For": f"198.51.100.{index}"}
