@@ -31,6 +31,18 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    {
+      name: 'timing',
+      testDir: 'e2e/timing',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: {
+        launchOptions: {
+          ...chromiumLaunchOptions,
+          args: [...chromiumLaunchOptions.args, '--js-flags=--jitless'],
+        },
+      },
+    },
     { name: 'light', testDir: 'e2e/screenshots', use: { colorScheme: 'light' } },
     { name: 'dark', testDir: 'e2e/screenshots', use: { colorScheme: 'dark' } },
   ],
