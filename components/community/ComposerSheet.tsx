@@ -13,7 +13,7 @@ import { ErrorText, Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { LabeledInput } from '@/components/ui/LabeledInput';
 import { AppButton } from '@/components/ui/buttons';
-import { Column, Row, Surface } from '@/components/ui/layout';
+import { Row, Surface } from '@/components/ui/layout';
 import { communityStateValue } from '@/lib/core/community/localState';
 import { MAX_POST_LENGTH, POST_TAGS, type PostTag } from '@/lib/core/community/types';
 import { countCodePoints } from '@/lib/core/model/text';
@@ -80,8 +80,17 @@ function WritingStep({ replyTo }: { replyTo?: string }) {
   const { draft, editDraft, contactInfo, lengthError, isSending } = composer;
   const length = countCodePoints(draft.body.trim());
 
+  // The counter is in the footer, since the keyboard covers the end of a long input.
   const footer = (
     <>
+      <Row justify="space-between" wrap>
+        <HintText>
+          {handle ? t('community.postingAs', { handle }) : t('community.identityPending')}
+        </HintText>
+        <HintText color={lengthError ? 'red' : 'secondaryText'}>
+          {t('community.composer.counter', { length, max: MAX_POST_LENGTH })}
+        </HintText>
+      </Row>
       {contactInfo.length > 0 && !composer.sendError && (
         <HintText role="status" numberOfLines={3}>
           {t('community.composer.willRedact', { matches: contactInfo.join(', ') })}
@@ -105,26 +114,16 @@ function WritingStep({ replyTo }: { replyTo?: string }) {
       footer={footer}
     >
       {replyTo ? <ParentQuote postId={replyTo} /> : null}
-      <Column gap="sm">
-        <LabeledInput
-          label={t(`community.composer.${replyTo ? 'replyLabel' : 'label'}`)}
-          placeholder={t(`community.composer.${replyTo ? 'replyPlaceholder' : 'placeholder'}`)}
-          isLabelHidden
-          multiline
-          readOnly={isSending}
-          value={draft.body}
-          onChangeText={(body) => editDraft({ body })}
-          style={styles.input}
-        />
-        <Row justify="space-between" wrap>
-          <HintText>
-            {handle ? t('community.postingAs', { handle }) : t('community.identityPending')}
-          </HintText>
-          <HintText color={lengthError ? 'red' : 'secondaryText'}>
-            {t('community.composer.counter', { length, max: MAX_POST_LENGTH })}
-          </HintText>
-        </Row>
-      </Column>
+      <LabeledInput
+        label={t(`community.composer.${replyTo ? 'replyLabel' : 'label'}`)}
+        placeholder={t(`community.composer.${replyTo ? 'replyPlaceholder' : 'placeholder'}`)}
+        isLabelHidden
+        multiline
+        readOnly={isSending}
+        value={draft.body}
+        onChangeText={(body) => editDraft({ body })}
+        style={styles.input}
+      />
       {!replyTo && <TagPicker value={draft.tag} onChange={(tag) => editDraft({ tag })} />}
     </FormSheet>
   );
@@ -137,4 +136,5 @@ export function ComposerSheet() {
   return <RulesStep onAccept={() => setState({ ...state, hasAcceptedRules: true })} />;
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 140, maxHeight: 220 } });
+// The input scrolls beyond the height that fits above the keyboard on the smallest phone.
+const styles = StyleSheet.create({ input: { minHeight: 120, maxHeight: 170 } });

@@ -1,4 +1,4 @@
-import { useMutesQuery } from './queries';
+import { useMutedHandles } from './queries';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -15,9 +15,9 @@ export function useConnectionProblem(query?: {
   isError: boolean;
   refetch(): unknown;
 }): ConnectionProblem | null {
-  const mutesQuery = useMutesQuery();
+  const { restoreQuery } = useMutedHandles();
   if (!useIsOnline()) return { kind: 'offline' };
-  const failedQueries = [query, mutesQuery].filter((candidate) => candidate?.isError);
+  const failedQueries = [query, restoreQuery].filter((candidate) => candidate?.isError);
   if (failedQueries.length === 0) return null;
   return {
     kind: 'unreachable',

@@ -1,7 +1,7 @@
 import { Avatar } from './Avatar';
-import { ConnectionEmptyState, ConnectionNotice, useConnectionProblem } from './ConnectionState';
+import { ConnectionEmptyState, useConnectionProblem } from './ConnectionState';
 import { PostSkeleton } from './PostSkeleton';
-import { useMutesQuery } from './queries';
+import { useMutedHandles } from './queries';
 import { useMuting } from './useMuting';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/rows';
 import { t } from '@/lib/i18n';
 
 function MutedList() {
-  const handles = useMutesQuery().data;
+  const { mutedHandles: handles } = useMutedHandles();
   const problem = useConnectionProblem();
   const { unmuteHandle } = useMuting();
 
@@ -29,7 +29,6 @@ function MutedList() {
   }
   return (
     <Column>
-      {problem && <ConnectionNotice {...problem} />}
       {handles.map((handle) => (
         <ListRow
           key={handle}
@@ -39,7 +38,6 @@ function MutedList() {
             <TextButton
               label={t('community.muted.unmute')}
               align="center"
-              disabled={problem?.kind === 'offline'}
               onPress={() => unmuteHandle(handle)}
             />
           }

@@ -58,6 +58,8 @@ export function PostList(props: Props) {
   };
 
   const refreshPosts = async (): Promise<void> => {
+    // A paused refetch would finish on reconnection and move the list while it is read.
+    if (problem?.kind === 'offline') return;
     setIsRefreshing(true);
     const { data } = await query.refetch();
     setIsRefreshing(false);

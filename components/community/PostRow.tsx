@@ -72,7 +72,7 @@ export const PostRow = memo(function PostRow({ post, now, canWrite, hasThreadLin
         </Row>
         <AppText selectable>{post.body}</AppText>
         <Row justify="space-between" wrap>
-          <Row>
+          <Row wrap>
             {REACTION_KINDS.map((kind) => (
               <ReactionButton key={kind} post={post} kind={kind} disabled={!canWrite} />
             ))}

@@ -38,9 +38,20 @@ export function useIdentity(): { handle?: string; canWrite: boolean } {
   return { handle, canWrite: isOnline && handle !== undefined };
 }
 
-export function useMutesQuery() {
+/**
+ * `mutedHandles` is undefined until it is known. The server's list is fetched once, because the
+ * keychain keeps the identity across a reinstallation that erases the local list.
+ */
+export function useMutedHandles() {
   const session = useCommunitySession();
-  return useQuery({ queryKey: queryKeys.mutes, queryFn: () => session.listMutedHandles() });
+  const [{ mutedHandles }] = useDeviceValue(communityStateValue);
+  const restoreQuery = useQuery({
+    queryKey: queryKeys.mutes,
+    queryFn: () => session.listMutedHandles(),
+    enabled: mutedHandles === null,
+    staleTime: Infinity,
+  });
+  return { mutedHandles: mutedHandles ?? restoreQuery.data, restoreQuery };
 }
 
 export function useFeedQuery() {
@@ -82,7 +93,7 @@ export function useVisiblePosts(
   data: PostPages | undefined,
   order: Parameters<typeof listPosts>[1],
 ): Post[] | undefined {
-  const mutedHandles = useMutesQuery().data;
+  const { mutedHandles } = useMutedHandles();
   const [{ reportedPostIds }] = useDeviceValue(communityStateValue);
   return useMemo(() => {
     if (!data || !mutedHandles) return undefined;

@@ -8,7 +8,7 @@ import { createTextSchema } from '@/components/forms/fieldSchemas';
 import { useWrite } from '@/components/forms/useWrite';
 import { useToast } from '@/components/ui/toast';
 import { hasErrorCode } from '@/lib/core/community/errors';
-import { communityStateValue, type PostDraft } from '@/lib/core/community/localState';
+import { communityDraftsValue, type PostDraft } from '@/lib/core/community/localState';
 import { listContactInfo, redactContactInfo } from '@/lib/core/community/redact';
 import { MAX_POST_LENGTH, type NewPost } from '@/lib/core/community/types';
 import { useServices } from '@/lib/core/services/context';
@@ -24,25 +24,28 @@ function useDraft(draftKey: string) {
   const runWrite = useWrite();
   const [draft, setDraft] = useState<PostDraft>(
     () =>
-      store.getDeviceValue(communityStateValue).drafts[draftKey] ?? {
+      store.getDeviceValue(communityDraftsValue)[draftKey] ?? {
         id: createId(),
         body: '',
         tag: null,
       },
   );
-  const storeDraft = (nextDraft: PostDraft | undefined) =>
+  const updateStoredDraft = (update: (stored?: PostDraft) => PostDraft | undefined) =>
     runWrite(() =>
-      store.updateDeviceValue(communityStateValue, (state) => ({
-        ...state,
-        drafts: { ...state.drafts, [draftKey]: nextDraft },
+      store.updateDeviceValue(communityDraftsValue, (drafts) => ({
+        ...drafts,
+        [draftKey]: update(drafts[draftKey]),
       })),
     );
   const editDraft = (changes: Partial<PostDraft>): void => {
     const nextDraft = { ...draft, ...changes, id: createId() };
     setDraft(nextDraft);
-    void storeDraft(nextDraft.body ? nextDraft : undefined);
+    void updateStoredDraft(() => (nextDraft.body ? nextDraft : undefined));
   };
-  return { draft, editDraft, clearDraft: () => storeDraft(undefined) };
+  // A composer that was reopened during the request may have stored a newer draft.
+  const clearDraft = (sentId: string) =>
+    updateStoredDraft((stored) => (stored?.id === sentId ? undefined : stored));
+  return { draft, editDraft, clearDraft };
 }
 
 /** `onSent` is not called if the composer closed while the request ran. */
@@ -77,7 +80,7 @@ export function useComposer(replyTo: string | undefined, onSent: () => void) {
       showToast({
         message: t(`community.composer.${hasContactInfo ? 'postedRedacted' : 'posted'}`),
       });
-      await clearDraft();
+      await clearDraft(post.id);
       await runWrite(awardFirstPostBadge);
     },
     onError: (error) => {

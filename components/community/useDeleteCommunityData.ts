@@ -2,11 +2,14 @@ import { useCallback } from 'react';
 
 import { useCommunitySession } from './sessionContext';
 
-import { communityStateValue } from '@/lib/core/community/localState';
+import { communityDraftsValue, communityStateValue } from '@/lib/core/community/localState';
+import type { DeviceValue } from '@/lib/core/store/deviceValue';
 import { useRecordStore } from '@/lib/core/store/hooks';
 
+const DEVICE_VALUES: DeviceValue<unknown>[] = [communityDraftsValue, communityStateValue];
+
 /**
- * Returns a repeatable function that clears the community's caches and drafts and deletes the
+ * Returns a repeatable function that clears the community's caches, drafts and mutes and deletes the
  * identity. It does not wait for the server: the token stays pending until it answers 204 or 401.
  */
 export function useDeleteCommunityData(): () => Promise<void> {
@@ -14,8 +17,10 @@ export function useDeleteCommunityData(): () => Promise<void> {
   const store = useRecordStore();
   return useCallback(async () => {
     await session.deleteData();
-    if (communityStateValue.name in store.state.getState().deviceValues) {
-      await store.setDeviceValue(communityStateValue, communityStateValue.defaultValue);
+    for (const value of DEVICE_VALUES) {
+      if (value.name in store.state.getState().deviceValues) {
+        await store.setDeviceValue(value, value.defaultValue);
+      }
     }
   }, [session, store]);
 }

@@ -55,7 +55,7 @@ export function usePostMenu(post: Post): () => Promise<void> {
     const report = { label: t('community.actions.report'), isDestructive: true, run: reportPost };
     const mute = {
       label: t('community.actions.mute', { handle: post.handle }),
-      run: () => muteAuthor(post.id),
+      run: () => muteAuthor(post),
     };
     return post.isAuthorDeleted ? [report] : [mute, report];
   };

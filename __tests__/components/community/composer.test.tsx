@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   choosePostOption,
+  flushRequests,
   openComposer,
   pressAndFlush,
   relaunchCommunity,
@@ -89,6 +90,20 @@ test('a sent post leaves no draft', async () => {
   await submitPost('Sent');
   await openComposer();
   expect(screen.getByLabelText('Your post')).toHaveDisplayValue('');
+});
+
+test('a slow post does not erase a draft that was written meanwhile', async () => {
+  const { server } = await renderCommunity();
+  const releaseResponse = server.delayNext('POST /posts');
+  await submitPost('Slow');
+  await pressControl('Close');
+  await openComposer();
+  await typeText('Your post', 'Next thought');
+  await pressControl('Close');
+  releaseResponse();
+  await flushRequests();
+  await openComposer();
+  expect(screen.getByLabelText('Your post')).toHaveDisplayValue('Next thought');
 });
 
 test('only the first post earns the badge', async () => {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -86,6 +87,28 @@ test('airplane mode shows the cached feed and a disabled composer', async () => 
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(getComposerButton()).toBeDisabled();
   expect(screen.getAllByRole('checkbox', { name: 'Heart, 0' })[0]).toBeDisabled();
+});
+
+test('a thread that was read keeps its replies after an offline restart', async () => {
+  const server = createServerWithPosts(1);
+  server.addPost({ replyTo: 'post-1', body: 'A kind reply' });
+  const path = '/thread/post-1';
+  await relaunchCommunity(await renderCommunity({ server, path }), {
+    path,
+    controls: { offline: 'true' },
+  });
+  expect(screen.getByText('A kind reply')).toBeOnTheScreen();
+});
+
+test('a pull while offline does not move the feed on reconnection', async () => {
+  const { server } = await relaunchCommunity(await renderCommunity(), {
+    controls: { offline: 'true' },
+  });
+  act(() => void getListProps().onRefresh());
+  server.addPost();
+  act(() => onlineManager.setOnline(true));
+  await flushRequests();
+  expect(screen.getByRole('button', { name: '1 new post' })).toBeOnTheScreen();
 });
 
 test('an unreachable server has its own message, and the cache outlasts it', async () => {

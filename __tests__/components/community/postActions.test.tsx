@@ -10,6 +10,7 @@ import {
 } from './renderCommunity';
 
 import { createServerWithPosts, OWN_HANDLE } from '@/__tests__/lib/core/community/fakeServer';
+import { advanceTime } from '@/__tests__/support/renderApp';
 
 const ADD_HEART = 'PUT /posts/post-1/reactions/heart';
 const MUTED_HANDLE = 'LoudCrow13';
@@ -63,6 +64,30 @@ describe('a muted handle', () => {
     await relaunchCommunity(await renderAndMute(1), { controls: { offline: 'true' } });
     expect(screen.getByText('Post 1')).toBeOnTheScreen();
     expect(screen.queryByText(MUTED_HANDLE)).toBeNull();
+  });
+
+  test('stays muted after a 401 replaces the identity', async () => {
+    const app = await renderAndMute(1);
+    app.server.validTokens.clear();
+    app.server.mutedHandles = [];
+    await relaunchCommunity(app);
+    await advanceTime(5000);
+    expect(screen.getByText('You post as QuietHeron2')).toBeOnTheScreen();
+    expect(screen.queryByText(MUTED_HANDLE)).toBeNull();
+  });
+
+  test('is hidden while the server is unreachable', async () => {
+    const { server } = await renderCommunity();
+    server.isReachable = false;
+    await choosePostOption('CalmWren88', 'Mute CalmWren88');
+    expect(screen.queryByText('Post 1')).toBeNull();
+  });
+
+  test('is restored from the server after a reinstallation', async () => {
+    const { server, secretStorage, unmount } = await renderAndMute(1);
+    unmount();
+    await renderCommunity({ server, secretStorage, path: '/muted' });
+    expect(screen.getByText(MUTED_HANDLE)).toBeOnTheScreen();
   });
 
   test('is ignored in live events', async () => {

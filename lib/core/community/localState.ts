@@ -13,14 +13,24 @@ const draftSchema = z.object({
 
 export type PostDraft = z.infer<typeof draftSchema>;
 
+/**
+ * Keyed by the parent post's id, or by 'feed' for a new post. It is separate from
+ * `communityStateValue`, so that a keystroke does not render the feed.
+ */
+export const communityDraftsValue = defineDeviceValue(
+  'communityDrafts',
+  z.record(z.string(), draftSchema.optional()),
+  {},
+);
+
 export const communityStateValue = defineDeviceValue(
   'community',
   z.object({
     hasAcceptedRules: z.boolean(),
-    /** Keyed by the parent post's id, or by 'feed' for a new post. */
-    drafts: z.record(z.string(), draftSchema.optional()),
+    /** Null until the first mute or unmute on this phone; the server's list applies until then. */
+    mutedHandles: z.array(z.string()).nullable(),
     /** Hidden from this user, whether or not the server hides them. */
     reportedPostIds: z.array(z.string()),
   }),
-  { hasAcceptedRules: false, drafts: {}, reportedPostIds: [] },
+  { hasAcceptedRules: false, mutedHandles: null, reportedPostIds: [] },
 );

@@ -94,7 +94,11 @@ export class PostCache {
   }
 
   private writeChange({ queryKey, update }: CacheChange): void {
-    this.queryClient.setQueriesData<PostPages>({ queryKey }, (data) => data && update(data));
+    this.queryClient.setQueriesData<PostPages>({ queryKey }, (data) => {
+      const nextData = data && update(data);
+      // Undefined skips the write, which would count as an update of an unaffected thread.
+      return nextData === data ? undefined : nextData;
+    });
   }
 
   private isFetching(): boolean {

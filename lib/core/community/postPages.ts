@@ -28,6 +28,7 @@ export function updatePost(
   postId: string,
   update: (post: Post) => Post | null,
 ): PostPages {
+  if (!findPost(data, postId)) return data;
   const pages = data.pages.map((page) => ({
     ...page,
     results: page.results.flatMap((post) => (post.id === postId ? (update(post) ?? []) : post)),

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, partialMatchKey, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -15,6 +15,8 @@ const STORAGE_KEY = 'community/cache';
 /** A cache stored under another version is discarded. Change it with the shape of `Post`. */
 const CACHE_VERSION = '1';
 const STORED_PAGE_COUNT = 2;
+const STORED_THREAD_COUNT = 20;
+const THREAD_GC_TIME_MS = 24 * 60 * 60_000;
 const RETRY_COUNT = 2;
 const FAILED_QUERY_REFETCH_INTERVAL_MS = 30_000;
 
@@ -25,10 +27,12 @@ export const queryKeys = {
   /** The prefix of every query whose data is `PostPages`. */
   posts: ['posts'],
   feed: ['posts', 'feed'],
+  threads: ['posts', 'thread'],
   thread: (postId: string) => ['posts', 'thread', postId],
 };
 
-const STORED_QUERY_KEYS = [queryKeys.feed, queryKeys.mutes];
+const PERMANENT_QUERY_KEYS = [queryKeys.feed, queryKeys.mutes];
+const STORED_QUERY_KEYS = [...PERMANENT_QUERY_KEYS, queryKeys.threads];
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
@@ -46,7 +50,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-  for (const key of STORED_QUERY_KEYS) queryClient.setQueryDefaults(key, { gcTime: Infinity });
+  for (const key of PERMANENT_QUERY_KEYS) queryClient.setQueryDefaults(key, { gcTime: Infinity });
+  queryClient.setQueryDefaults(queryKeys.threads, { gcTime: THREAD_GC_TIME_MS });
   return queryClient;
 }
 
@@ -57,9 +62,17 @@ function keepFirstPages({ pages, pageParams }: PostPages): PostPages {
   };
 }
 
+function omitOldThreads(queries: DehydratedState['queries']): DehydratedState['queries'] {
+  const oldThreads = queries
+    .filter(({ queryKey }) => partialMatchKey(queryKey, queryKeys.threads))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(STORED_THREAD_COUNT);
+  return queries.filter((query) => !oldThreads.includes(query));
+}
+
 /** Stores the last data of each query, without a later failure. An empty cache gives ''. */
 function serializeCache(cache: PersistedClient): string {
-  const queries = cache.clientState.queries.map((query) => {
+  const queries = omitOldThreads(cache.clientState.queries).map((query) => {
     const { data } = query.state;
     const storedData = Array.isArray(data) ? data : keepFirstPages(data as PostPages);
     return {
@@ -89,7 +102,7 @@ export function createPersistOptions(
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined &&
-        STORED_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query)),
+        STORED_QUERY_KEYS.some((queryKey) => partialMatchKey(query.queryKey, queryKey)),
     },
   };
 }

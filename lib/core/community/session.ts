@@ -25,10 +25,7 @@ export class CommunitySession {
       dropToken: (token) => this.dropToken(token),
     });
     this.eventSocket = new EventSocket(services, {
-      onConnect: () => {
-        void this.queryClient.invalidateQueries({ queryKey: queryKeys.mutes });
-        void this.postCache.refetchPosts();
-      },
+      onConnect: () => void this.postCache.refetchPosts(),
       onEvent: (event) => this.postCache.applyEvent(event),
     });
   }

@@ -18,8 +18,7 @@ export const community = {
   },
   offline: {
     title: "You're offline",
-    cached:
-      'You can read what was loaded earlier. Posting and reactions return when you reconnect.',
+    cached: 'You can read what was loaded earlier.',
     empty: 'This will load when you reconnect. The rest of Evenkeel works without a connection.',
   },
   unreachable: {
@@ -34,7 +33,7 @@ export const community = {
     filteredTitle: 'Nothing to show here',
     filteredMessage: 'The latest posts are ones you muted or reported.',
     loadOlder: 'Load older posts',
-    manageMuted: 'Manage muted people',
+    manageMuted: 'Manage muted members',
     end: 'You have reached the first post.',
   },
   thread: {
@@ -84,7 +83,7 @@ export const community = {
     deleteMessage: 'It disappears for everyone. This cannot be undone.',
   },
   muted: {
-    title: 'Muted people',
+    title: 'Muted members',
     subtitle: 'Hidden from you. They are not told.',
     emptyTitle: 'Nobody is muted',
     emptyMessage: 'To mute someone, open the options on one of their posts in Community.',

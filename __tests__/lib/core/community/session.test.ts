@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { createServerWithPosts } from './fakeServer';
 
@@ -193,6 +194,22 @@ describe('post cache', () => {
     releaseResponse();
     await refetch;
     expect(readFeed().map(({ id }) => id)).toEqual(['post-2']);
+  });
+
+  test('stores the feed and the 20 threads that changed last', async () => {
+    const { queryClient, persistOptions } = session;
+    const threadKeys = Array.from({ length: 21 }, (_, index) => queryKeys.thread(`${index}`));
+    for (const queryKey of threadKeys) {
+      await advanceTime(1);
+      queryClient.setQueryData(queryKey, { pages: [], pageParams: [] });
+    }
+    session.postCache.removePost('post-1');
+    await persistQueryClientSave({ queryClient, ...persistOptions });
+    const { clientState } = await persistOptions.persister.restoreClient();
+    expect(clientState.queries.map(({ queryKey }) => queryKey)).toEqual([
+      queryKeys.feed,
+      ...threadKeys.slice(1),
+    ]);
   });
 
   test('lists a post once when it arrives twice', () => {
