@@ -16,7 +16,7 @@ import { system } from './system';
 import { today } from './today';
 import { track } from './track';
 import { transfer } from './transfer';
-import { workouts } from './workouts';
+import { workoutText } from './workouts';
 
 export const englishCatalogue = {
   checkIn,
@@ -37,5 +37,5 @@ export const englishCatalogue = {
   today,
   track,
   transfer,
-  workouts,
+  workouts: workoutText,
 } as const;

@@ -1,4 +1,4 @@
-export const workouts = {
+export const workoutText = {
   minutes: '{{count}} min',
   minutesUnit: 'min',
   week: {
