@@ -1,9 +1,8 @@
 import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressRing } from './ProgressRing';
-
 import { AppText, HintText } from '@/components/ui/AppText';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/layout';
 import {
   calculateWeeklyActivity,

@@ -1,16 +1,15 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Circle } from 'react-native-progress';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { TextButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { useNow } from '@/components/ui/useNow';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { formatCountdown } from '@/lib/i18n/dates';
-import { usePalette } from '@/lib/theme/palette';
 import { sizes } from '@/lib/theme/tokens';
 
 const REFRESH_INTERVAL_MS = 500;
@@ -18,7 +17,6 @@ const REFRESH_INTERVAL_MS = 500;
 type Props = { durationMs: number; endsAt: number; onStop(): void };
 
 export function CounterMoveTimer({ durationMs, endsAt, onStop }: Props) {
-  const palette = usePalette();
   const { haptics } = useServices();
   const remainingMs = endsAt - useNow(REFRESH_INTERVAL_MS, endsAt);
   const isFinished = remainingMs <= 0;
@@ -40,17 +38,7 @@ export function CounterMoveTimer({ durationMs, endsAt, onStop }: Props) {
   }
   return (
     <Row gap="md">
-      <Circle
-        aria-hidden
-        animated={false}
-        size={sizes.touchTarget}
-        thickness={5}
-        borderWidth={0}
-        strokeCap="round"
-        progress={remainingMs / durationMs}
-        color={palette.action}
-        unfilledColor={palette.inputFill}
-      />
+      <ProgressRing size={sizes.touchTarget} thickness={5} progress={remainingMs / durationMs} />
       <Column fill>
         <AppText role="timer" variant="title">
           {formatCountdown(remainingMs)}

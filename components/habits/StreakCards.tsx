@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { canStartComeback } from './streakText';
 
-import { ProgressRing } from '@/components/activity/ProgressRing';
 import { AppText } from '@/components/ui/AppText';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { BADGE_TARGETS, findNextStreakTarget } from '@/lib/core/insights/badges';

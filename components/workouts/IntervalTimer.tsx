@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { ProgressRing } from '@/components/activity/ProgressRing';
 import { AppText } from '@/components/ui/AppText';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import type { PlaybackInterval } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';

@@ -1,22 +1,30 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Circle } from 'react-native-progress';
+// The default export wraps its SVG in Animated even when static, which adds a `collapsable` prop.
+import { ProgressCircle } from 'react-native-progress/Circle';
 
-import { Column } from '@/components/ui/layout';
+import { Column } from './layout';
+
 import { usePalette } from '@/lib/theme/palette';
 import type { ColorName } from '@/lib/theme/tokens';
 
-type Props = ViewProps & { size: number; progress: number; color?: ColorName };
+type Props = ViewProps & { size: number; progress: number; thickness?: number; color?: ColorName };
 
 /** A ring with `children` at its centre. A `progress` above 1 shows a full ring. */
-export function ProgressRing({ size, progress, color = 'action', children, ...props }: Props) {
+export function ProgressRing({
+  size,
+  progress,
+  thickness = 8,
+  color = 'action',
+  children,
+  ...props
+}: Props) {
   const palette = usePalette();
   return (
     <View {...props}>
-      <Circle
+      <ProgressCircle
         aria-hidden
-        animated={false}
         size={size}
-        thickness={8}
+        thickness={thickness}
         borderWidth={0}
         strokeCap={progress > 0 ? 'round' : 'butt'}
         progress={Math.min(1, progress)}
