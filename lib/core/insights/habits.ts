@@ -54,6 +54,18 @@ function listGreenRuns(series: DailySeries, goals: readonly Goal[], day: number)
   return runs;
 }
 
+type GreenRunsEntry = { goals: readonly Goal[]; day: number; runs: Run[] };
+const greenRunsCache = new WeakMap<DailySeries, GreenRunsEntry>();
+
+/** Caches `listGreenRuns`, the costliest step, across saves that change no measurement or goal. */
+function getGreenRuns(series: DailySeries, goals: readonly Goal[], day: number): Run[] {
+  const entry = greenRunsCache.get(series);
+  if (entry?.goals === goals && entry.day === day) return entry.runs;
+  const runs = listGreenRuns(series, goals, day);
+  greenRunsCache.set(series, { goals, day, runs });
+  return runs;
+}
+
 /** True when the last 28 days hold only measurements, spread out and never 3 days in a row. */
 function isMeasuringOccasionally(collections: Collections, loggedRuns: Run[], day: number) {
   const firstDay = day - ROUTINE_WINDOW_DAYS + 1;
@@ -73,7 +85,7 @@ function calculateHabitSummary(collections: Collections, today: LocalDate): Habi
   const day = toDayNumber(today);
   const streakRuns = listStreakRuns(collectLoggedDates(collections), today);
   const weightSeries = getMetricSeries(collections.measurements, 'weight');
-  const greenRuns = listGreenRuns(weightSeries, collections.goals, day);
+  const greenRuns = getGreenRuns(weightSeries, collections.goals, day);
   const loggedRuns = streakRuns.logging;
   return {
     day,
