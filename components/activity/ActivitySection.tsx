@@ -5,9 +5,13 @@ import { WeeklyMinutes } from './WeeklyMinutes';
 import { Section } from '@/components/ui/Section';
 import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { useScaledWidth } from '@/components/ui/useScaledWidth';
 import { t } from '@/lib/i18n';
 
+const MIN_BUTTON_WIDTH = 130;
+
 export function ActivitySection() {
+  const minWidth = useScaledWidth(MIN_BUTTON_WIDTH);
   return (
     <Section
       title={t('workouts.week.title')}
@@ -20,20 +24,20 @@ export function ActivitySection() {
       }
     >
       <WeeklyMinutes />
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <AppButton
           label={t('workouts.entry.logWalk')}
           icon="walk-outline"
           variant="tonal"
           onPress={() => router.navigate('/activity-entry')}
-          style={{ flex: 1 }}
+          style={{ flex: 1, minWidth }}
         />
         <AppButton
           label={t('workouts.library.title')}
           icon="body-outline"
           variant="tonal"
           onPress={() => router.navigate('/workouts')}
-          style={{ flex: 1 }}
+          style={{ flex: 1, minWidth }}
         />
       </Row>
     </Section>

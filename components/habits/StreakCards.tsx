@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { canStartComeback } from './streakText';
 
@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
+import { useScaledWidth } from '@/components/ui/useScaledWidth';
 import { BADGE_TARGETS, findNextStreakTarget } from '@/lib/core/insights/badges';
 import type { HabitSummary } from '@/lib/core/insights/habits';
 import { findRepairDay, type Streak } from '@/lib/core/insights/streak';
@@ -24,8 +25,7 @@ type CardProps = { title: string; streak: Streak; target: number | null; hint: s
 /** The ring fills toward `target`, and is full without one. */
 function StreakCard({ title, streak: { current, best }, target, hint }: CardProps) {
   const borderColor = usePalette().divider;
-  // The cards stack once large text no longer fits side by side.
-  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = useScaledWidth(MIN_CARD_WIDTH);
   const days = t('habits.dayCount', { count: current });
   return (
     <Surface
@@ -74,7 +74,7 @@ function describeComeback(summary: HabitSummary): string {
   const target = BADGE_TARGETS.comeback;
   if (dayCount >= target) return t('habits.cards.comebackComplete');
   if (dayCount > 0) return t('habits.cards.nextTarget', { count: target - dayCount, target });
-  return t(canStartComeback(summary) ? 'habits.cards.firstLog' : 'habits.cards.comebackIdle');
+  return t(canStartComeback(summary) ? 'habits.cards.comebackReady' : 'habits.cards.comebackIdle');
 }
 
 function RepairRow({ summary: { loggedRuns, day } }: { summary: HabitSummary }) {

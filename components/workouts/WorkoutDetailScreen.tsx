@@ -13,6 +13,7 @@ import { AppButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { useScaledWidth } from '@/components/ui/useScaledWidth';
 import { EXERCISES } from '@/lib/content/exercises';
 import {
   listExerciseSequence,
@@ -25,6 +26,7 @@ import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
 
 const COVER_SIZE = 148;
+const MIN_FACTS_WIDTH = 130;
 const PREVIEW_EXERCISE_COUNT = 3;
 const PARTS = ['warmUp', 'circuit', 'coolDown'] as const;
 
@@ -40,13 +42,14 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 }
 
 function WorkoutOverview({ workout }: { workout: Workout }) {
+  const minWidth = useScaledWidth(MIN_FACTS_WIDTH);
   const work = WORK_SECONDS_BY_LEVEL[workout.level];
   const requirements = listRequirements(workout).map((name) => t(`workouts.requirement.${name}`));
   return (
     <Column gap="lg">
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <ExercisePoster exerciseId={workout.coverExerciseId} size={COVER_SIZE} />
-        <Column fill gap="xs">
+        <Column fill gap="xs" style={{ minWidth }}>
           <HeroFigure
             value={String(listExerciseSequence(workout).length)}
             unit={t('workouts.minutesUnit')}

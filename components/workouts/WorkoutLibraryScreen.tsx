@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExercisePoster } from './ExercisePoster';
 import { useIsWorkoutLocked } from './workoutAccess';
@@ -19,7 +19,10 @@ import {
 import { t } from '@/lib/i18n';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+
 function WorkoutTile({ workout }: { workout: Workout }) {
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48%';
   const isLocked = useIsWorkoutLocked(workout);
   const details: string[] = [
     t('workouts.minutes', { count: listExerciseSequence(workout).length }),
@@ -28,7 +31,7 @@ function WorkoutTile({ workout }: { workout: Workout }) {
   return (
     <Touchable
       onPress={() => router.navigate({ pathname: '/workout', params: { id: workout.id } })}
-      style={styles.tile}
+      style={[styles.tile, { width }]}
     >
       <ExercisePoster exerciseId={workout.coverExerciseId} />
       <Column>
@@ -67,5 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.lg,
   },
-  tile: { width: '48%', gap: spacing.sm, justifyContent: 'flex-start' },
+  tile: { gap: spacing.sm, justifyContent: 'flex-start' },
 });
