@@ -177,3 +177,57 @@ describe('logging', () => {
     expect(screen.getByText('5 minutes logged')).toBeOnTheScreen();
   });
 });
+
+describe('after the app was terminated', () => {
+  /** Plays 130 seconds, runs `finish`, and launches the app again at `now`. */
+  async function relaunchAfterWorkout({ finish = async () => {}, now = `${TODAY}T21:00` } = {}) {
+    const { storage, unmount } = await startWorkout();
+    await suspendFor(130);
+    await finish();
+    unmount();
+    return renderApp({ path: '/habits', demo: null, storage, now });
+  }
+
+  test('the workout continues paused where it was', async () => {
+    await relaunchAfterWorkout();
+    await pressControl('Continue workout');
+    expect(screen.getByText('3 of 5 · 2:50 left')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  });
+
+  test('a continued workout logs the minutes from both launches', async () => {
+    const { storage } = await relaunchAfterWorkout();
+    await pressControl('Continue workout');
+    await pressControl('Resume');
+    await suspendFor(300);
+    expect(await readActivities(storage)).toMatchObject([{ minutes: 5 }]);
+  });
+
+  test('on a later day the minutes are logged to the day they were played', async () => {
+    const { storage } = await relaunchAfterWorkout({ now: '2027-01-12T09:00' });
+    expect(screen.queryByText('Continue workout')).toBeNull();
+    await pressControl('Log 2 minutes');
+    expect(await readActivities(storage)).toMatchObject([{ minutes: 2, date: TODAY }]);
+  });
+
+  test('Start workout begins at the first exercise', async () => {
+    await relaunchAfterWorkout();
+    for (const name of ['Workouts', /Chair start/, 'Start workout']) await pressControl(name);
+    expect(screen.getByText('1 of 5 · 5:00 left')).toBeOnTheScreen();
+  });
+
+  test('the offer can be dismissed', async () => {
+    await relaunchAfterWorkout();
+    await pressControl(/Dismiss.*Unfinished workout/);
+    expect(screen.queryByText('Unfinished workout')).toBeNull();
+  });
+
+  test.each(['Log 2 minutes', 'Leave without logging'])('"%s" leaves no offer', async (choice) => {
+    const finish = async () => {
+      await pressControl('End workout');
+      await pressControl(choice);
+    };
+    await relaunchAfterWorkout({ finish });
+    expect(screen.queryByText('Unfinished workout')).toBeNull();
+  });
+});

@@ -10,6 +10,7 @@ import { ActivitySection } from '@/components/activity/ActivitySection';
 import { InsightsSection } from '@/components/insights/InsightsSection';
 import { IconButton, trailingIconStyle } from '@/components/ui/buttons';
 import { TabPage } from '@/components/ui/pages';
+import { UnfinishedWorkoutNotice } from '@/components/workouts/UnfinishedWorkoutNotice';
 import { t } from '@/lib/i18n';
 
 export function HabitsScreen() {
@@ -26,6 +27,7 @@ export function HabitsScreen() {
         />
       }
     >
+      <UnfinishedWorkoutNotice />
       {summary.weekStreak && <StreakSummary />}
       <StreakCards summary={summary} />
       <BadgeShelf badges={summary.badges} />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ExerciseDemo } from './ExerciseDemo';
 import { IntervalTimer } from './IntervalTimer';
 import type { PlaybackCommand } from './usePlayback';
+import { useSessionCheckpoints, type WorkoutSession } from './workoutSession';
 
 import { AppText, HintText } from '@/components/ui/AppText';
 import { AppButton, IconButton, trailingIconStyle } from '@/components/ui/buttons';
@@ -15,7 +16,6 @@ import { type ExerciseId, EXERCISES } from '@/lib/content/exercises';
 import { listExerciseSequence, type Workout } from '@/lib/content/workouts';
 import {
   pausePlayback,
-  type Playback,
   type PlaybackInterval,
   resumePlayback,
   rewindInterval,
@@ -32,7 +32,7 @@ const MIN_DEMO_SIZE = 180;
 
 type Props = {
   workout: Workout;
-  playback: Playback;
+  session: WorkoutSession;
   interval: PlaybackInterval;
   onCommand(command: PlaybackCommand): void;
   onEnd(): void;
@@ -44,7 +44,12 @@ function describeNext(nextExerciseId?: ExerciseId): string {
     : t('workouts.player.last');
 }
 
-function PlayerHeader({ workout, playback, interval, onEnd }: Omit<Props, 'onCommand'>) {
+function PlayerHeader({
+  workout,
+  session: { playback },
+  interval,
+  onEnd,
+}: Omit<Props, 'onCommand'>) {
   const palette = usePalette();
   const position = t('workouts.player.position', {
     number: interval.exerciseIndex + 1,
@@ -82,7 +87,8 @@ function PlayerHeader({ workout, playback, interval, onEnd }: Omit<Props, 'onCom
 
 export function PlayerView({ onCommand, ...props }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { workout, playback, interval, onEnd } = props;
+  const { workout, session, interval, onEnd } = props;
+  useSessionCheckpoints(session, interval);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -90,7 +96,7 @@ export function PlayerView({ onCommand, ...props }: Props) {
   const [exerciseId, nextExerciseId] = listExerciseSequence(workout).slice(interval.exerciseIndex);
   if (!exerciseId) throw new RangeError('interval.exerciseIndex is outside the workout');
   const { name, cue } = EXERCISES[exerciseId];
-  const isPaused = playback.resumedAt === null;
+  const isPaused = session.playback.resumedAt === null;
   const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const demoSize = Math.min(width - 2 * spacing.gutter, Math.max(MIN_DEMO_SIZE, freeHeight));
   const seekStyle = [styles.seekButton, { backgroundColor: palette.actionFill }];

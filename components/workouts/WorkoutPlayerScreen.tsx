@@ -3,44 +3,60 @@ import { useState } from 'react';
 
 import { PlayerView } from './PlayerView';
 import { WorkoutSummary } from './WorkoutSummary';
+import { useInitialSession } from './useInitialSession';
 import { usePlayback } from './usePlayback';
 import { useIsWorkoutLocked, useRouteWorkout } from './workoutAccess';
+import { discardSession } from './workoutSession';
 
+import { useWrite } from '@/components/forms/useWrite';
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
 import type { Workout } from '@/lib/content/workouts';
 import { getPlayedMinutes, pausePlayback, resumePlayback } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
-import { useToday } from '@/lib/core/services/today';
+import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 
 function WorkoutRun({ workout }: { workout: Workout }) {
   const { dialogs } = useServices();
-  const { playback, interval, runCommand } = usePlayback(workout);
-  const [startDate] = useState(useToday());
+  const store = useRecordStore();
+  const runWrite = useWrite();
+  const initialSession = useInitialSession(workout);
+  const { playback, interval, runCommand } = usePlayback(initialSession.playback);
+  const session = { ...initialSession, playback };
   const [hasEndedEarly, setHasEndedEarly] = useState(false);
   const minutes = getPlayedMinutes(playback);
 
+  const discardWorkout = (): void => {
+    void runWrite(() => discardSession(store));
+    router.back();
+  };
+
   const requestEnd = async (): Promise<void> => {
-    if (minutes === 0) return router.back();
+    if (minutes === 0) return discardWorkout();
     const wasRunning = playback.resumedAt !== null;
     runCommand(pausePlayback);
     const logOption = { label: t('workouts.player.logMinutes', { count: minutes }) };
     const discardOption = { label: t('workouts.player.discard'), isDestructive: true };
     const choice = await dialogs.choose(t('workouts.player.endTitle'), [logOption, discardOption]);
     if (choice === logOption) setHasEndedEarly(true);
-    else if (choice === discardOption) router.back();
+    else if (choice === discardOption) discardWorkout();
     else if (wasRunning) runCommand(resumePlayback);
   };
 
   if (!interval || hasEndedEarly) {
     return (
-      <WorkoutSummary workout={workout} date={startDate} minutes={minutes} isComplete={!interval} />
+      <WorkoutSummary
+        workout={workout}
+        session={session}
+        isComplete={!interval}
+        onDiscard={discardWorkout}
+      />
     );
   }
   return (
     <PlayerView
       workout={workout}
-      playback={playback}
+      session={session}
       interval={interval}
       onCommand={runCommand}
       onEnd={requestEnd}
@@ -48,7 +64,10 @@ function WorkoutRun({ workout }: { workout: Workout }) {
   );
 }
 
-/** Route parameter: `id` of the workout. It has no swipe back, which would lose the minutes done. */
+/**
+ * Route parameters: `id` of the workout; `resume` continues its unfinished session.
+ * It has no swipe back, which would skip the offer to log the minutes done.
+ */
 export function WorkoutPlayerScreen() {
   const workout = useRouteWorkout();
   // Read once: a subscription that expires during a workout does not interrupt it.

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ExercisePoster } from './ExercisePoster';
+import { logSession, type WorkoutSession } from './workoutSession';
 
 import { WeeklyMinutes } from '@/components/activity/WeeklyMinutes';
 import { useFormWrite } from '@/components/forms/useWrite';
@@ -14,8 +15,7 @@ import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { PageFrame } from '@/components/ui/pages';
 import type { Workout } from '@/lib/content/workouts';
-import type { LocalDate } from '@/lib/core/model/localDate';
-import { MAX_ACTIVITY_MINUTES } from '@/lib/core/model/records';
+import { getPlayedMinutes } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
@@ -23,7 +23,7 @@ import { spacing } from '@/lib/theme/tokens';
 
 const ARTWORK_HEIGHT_FRACTION = 0.3;
 
-type Props = { workout: Workout; date: LocalDate; minutes: number; isComplete: boolean };
+type Props = { workout: Workout; session: WorkoutSession; isComplete: boolean; onDiscard(): void };
 
 function describeLog(minutes: number, isLogged: boolean): string {
   if (minutes === 0) return t('workouts.summary.tooShort');
@@ -31,26 +31,16 @@ function describeLog(minutes: number, isLogged: boolean): string {
 }
 
 /** Logs the workout when it appears. After a failed write it offers a retry. */
-export function WorkoutSummary({ workout, date, minutes, isComplete }: Props) {
+export function WorkoutSummary({ workout, session, isComplete, onDiscard }: Props) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const store = useRecordStore();
-  const { createId, haptics } = useServices();
+  const { haptics } = useServices();
   const { runWrite, isWriting, errorMessage } = useFormWrite();
-  const [id] = useState(() => createId());
-  const isLogged = useRecords('activities').some((activity) => activity.id === id);
+  const minutes = getPlayedMinutes(session.playback);
+  const isLogged = useRecords('activities').some(({ id }) => id === session.activityId);
 
-  const logWorkout = () =>
-    runWrite(() =>
-      store.saveRecord('activities', {
-        id,
-        date,
-        type: 'workout',
-        workoutId: workout.id,
-        minutes: Math.min(minutes, MAX_ACTIVITY_MINUTES),
-        steps: null,
-      }),
-    );
+  const logWorkout = () => runWrite(() => logSession(store, session));
   const finishWorkout = useEffectEvent(() => {
     haptics.playSuccess();
     if (minutes > 0) void logWorkout();
@@ -61,7 +51,7 @@ export function WorkoutSummary({ workout, date, minutes, isComplete }: Props) {
     <>
       <ErrorText message={errorMessage} />
       <AppButton label={t('common.retry')} onPress={logWorkout} />
-      <AppButton label={t('workouts.player.discard')} variant="danger" onPress={router.back} />
+      <AppButton label={t('workouts.player.discard')} variant="danger" onPress={onDiscard} />
     </>
   ) : (
     <AppButton

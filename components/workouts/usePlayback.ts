@@ -1,28 +1,16 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { listExerciseSequence, WORK_SECONDS_BY_LEVEL, type Workout } from '@/lib/content/workouts';
-import {
-  advancePlayback,
-  getCurrentInterval,
-  type Playback,
-  startPlayback,
-} from '@/lib/core/insights/playback';
+import { advancePlayback, getCurrentInterval, type Playback } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
 
 const REFRESH_INTERVAL_MS = 200;
 
 export type PlaybackCommand = (playback: Playback, now: number) => Playback;
 
-/** Starts `workout` and advances its playback with the clock while it runs. */
-export function usePlayback(workout: Workout) {
+/** Advances `initialPlayback` with the clock while it runs. */
+export function usePlayback(initialPlayback: Playback) {
   const { clock } = useServices();
-  const [playback, setPlayback] = useState(() =>
-    startPlayback(
-      listExerciseSequence(workout).length,
-      WORK_SECONDS_BY_LEVEL[workout.level],
-      clock.now(),
-    ),
-  );
+  const [playback, setPlayback] = useState(initialPlayback);
   const runCommand = useCallback(
     (command: PlaybackCommand): void => {
       const now = clock.now();

@@ -56,6 +56,16 @@ test.describe('player', () => {
     await capture('workouts-summary');
   });
 
+  test('interrupted by a relaunch', async ({ page, capture }) => {
+    await startChairWorkout(page, { demo: 'stable' });
+    await waitForDemo(page, 'Seated march');
+    await page.clock.fastForward('02:00');
+    await waitForDemo(page, 'Seated overhead press');
+    await openPreview(page, '/habits');
+    await getButton(page, 'Continue workout').waitFor();
+    await capture('workouts-unfinished');
+  });
+
   test('ended early, with a failed write', async ({ page, capture }) => {
     await startChairWorkout(page, { storageFailure: 'write' });
     await waitForDemo(page, 'Seated march');

@@ -3,19 +3,22 @@
  * is correct after the app has been suspended. All times are in milliseconds.
  */
 
+import { z } from 'zod';
+
 /** Each exercise takes one minute: a rest, then the work. */
 const EXERCISE_DURATION_MS = 60_000;
 
-export type Playback = {
-  durationMs: number;
-  restMs: number;
+export const playbackSchema = z.object({
+  durationMs: z.number(),
+  restMs: z.number(),
   /** The position on the timeline at `resumedAt`, or at the pause. */
-  positionMs: number;
+  positionMs: z.number(),
   /** The time spent playing up to `positionMs`. It excludes pauses and skipped time. */
-  playedMs: number;
+  playedMs: z.number(),
   /** The clock time of the last resume or seek; null while paused. */
-  resumedAt: number | null;
-};
+  resumedAt: z.number().nullable(),
+});
+export type Playback = z.infer<typeof playbackSchema>;
 
 export type PlaybackInterval = {
   exerciseIndex: number;

@@ -86,6 +86,7 @@ export const workoutText = {
     logMinutes_other: 'Log {{count}} minutes',
     discard: 'Leave without logging',
   },
+  unfinished: { title: 'Unfinished workout', continue: 'Continue workout' },
   summary: {
     completed: 'Workout complete',
     endedEarly: 'Workout ended',
