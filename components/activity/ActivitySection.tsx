@@ -5,13 +5,11 @@ import { WeeklyMinutes } from './WeeklyMinutes';
 import { Section } from '@/components/ui/Section';
 import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
-import { useScaledWidth } from '@/components/ui/useScaledWidth';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
 
-const MIN_BUTTON_WIDTH = 130;
-
 export function ActivitySection() {
-  const minWidth = useScaledWidth(MIN_BUTTON_WIDTH);
+  const minWidth = useIsLargeText() ? '100%' : 0;
   return (
     <Section
       title={t('workouts.week.title')}

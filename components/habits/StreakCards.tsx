@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
-import { useScaledWidth } from '@/components/ui/useScaledWidth';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { BADGE_TARGETS, findNextStreakTarget } from '@/lib/core/insights/badges';
 import type { HabitSummary } from '@/lib/core/insights/habits';
 import { findRepairDay, type Streak } from '@/lib/core/insights/streak';
@@ -18,14 +18,13 @@ import { usePalette } from '@/lib/theme/palette';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
 const RING_SIZE = 104;
-const MIN_CARD_WIDTH = 120;
 
 type CardProps = { title: string; streak: Streak; target: number | null; hint: string };
 
 /** The ring fills toward `target`, and is full without one. */
 function StreakCard({ title, streak: { current, best }, target, hint }: CardProps) {
   const borderColor = usePalette().divider;
-  const minWidth = useScaledWidth(MIN_CARD_WIDTH);
+  const minWidth = useIsLargeText() ? '100%' : 0;
   const days = t('habits.dayCount', { count: current });
   return (
     <Surface

@@ -13,7 +13,7 @@ import { AppButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
-import { useScaledWidth } from '@/components/ui/useScaledWidth';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { EXERCISES } from '@/lib/content/exercises';
 import {
   listExerciseSequence,
@@ -26,7 +26,6 @@ import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
 
 const COVER_SIZE = 148;
-const MIN_FACTS_WIDTH = 130;
 const PREVIEW_EXERCISE_COUNT = 3;
 const PARTS = ['warmUp', 'circuit', 'coolDown'] as const;
 
@@ -42,7 +41,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 }
 
 function WorkoutOverview({ workout }: { workout: Workout }) {
-  const minWidth = useScaledWidth(MIN_FACTS_WIDTH);
+  const minWidth = useIsLargeText() ? '100%' : 0;
   const work = WORK_SECONDS_BY_LEVEL[workout.level];
   const requirements = listRequirements(workout).map((name) => t(`workouts.requirement.${name}`));
   return (

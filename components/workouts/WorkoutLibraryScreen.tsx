@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ExercisePoster } from './ExercisePoster';
 import { useIsWorkoutLocked } from './workoutAccess';
@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import {
   listExerciseSequence,
   type Workout,
@@ -19,10 +20,8 @@ import {
 import { t } from '@/lib/i18n';
 import { sizes, spacing } from '@/lib/theme/tokens';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
-
 function WorkoutTile({ workout }: { workout: Workout }) {
-  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48%';
+  const width = useIsLargeText() ? '100%' : '48%';
   const isLocked = useIsWorkoutLocked(workout);
   const details: string[] = [
     t('workouts.minutes', { count: listExerciseSequence(workout).length }),
