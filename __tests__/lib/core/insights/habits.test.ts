@@ -114,6 +114,12 @@ describe('badges', () => {
     expect(findBadge('greenWeeks4', { ...withWeights(40), goals }).current).toBe(3);
   });
 
+  it('recomputes days in green for a new goal with the same weights', () => {
+    const weights = withWeights(10);
+    expect(findBadge('greenWeeks4', weights).current).toBe(10);
+    expect(findBadge('greenWeeks4', { ...weights, goals: [createGoal(60)] }).current).toBe(0);
+  });
+
   it('keeps a stored badge whose records are gone', () => {
     const badges = [{ id: 'streak7', earnedAt: Date.parse(getDateBefore(5)) }];
     expect(findBadge('streak7', { badges }).earnedDay).toBe(getDayBefore(5));
