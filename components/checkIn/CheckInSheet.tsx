@@ -23,7 +23,7 @@ import { formatShortDate } from '@/lib/i18n/dates';
 const DEFAULT_SLEEP_HOURS = 7;
 const SLEEP_STEP_HOURS = 0.5;
 
-/** Route parameter: `date` edits that day's check-in; the default is today's. */
+/** Route parameter: `date` edits or adds that day's check-in; the default is today's. */
 export function CheckInSheet() {
   const params = useLocalSearchParams<{ date?: string }>();
   const store = useRecordStore();
@@ -46,7 +46,7 @@ export function CheckInSheet() {
       }),
     ),
     defaultValues: stored ?? {
-      date: today,
+      date: z.iso.date().catch(today).parse(params.date),
       sleepHours: checkIns.at(-1)?.sleepHours ?? DEFAULT_SLEEP_HOURS,
     },
   });

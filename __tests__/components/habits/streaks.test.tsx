@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCheckIn, createDaily } from '@/__tests__/lib/core/insights/insightFixtures';
-import { pressControl, renderApp } from '@/__tests__/support/renderApp';
+import { pressControl, readCollections, renderApp, TODAY } from '@/__tests__/support/renderApp';
 
 const withCheckIns = (...daysAgoList) => ({
   checkIns: daysAgoList.map((daysAgo) => createCheckIn(daysAgo, 7)),
@@ -53,6 +53,16 @@ describe('Habits', () => {
     await renderApp({ path: '/habits', records: withCheckIns(3, 2, 0) });
     await pressControl(/Forgot to log Sat 9 Jan/);
     expect(screen).toHavePathnameWithParams('/check-in?date=2027-01-09');
+  });
+
+  test.each([
+    ['2027-01-09', '2027-01-09'],
+    ['2027-02-30', TODAY],
+  ])('a check-in opened for %s is saved to %s', async (date, expected) => {
+    const { storage } = await renderApp({ path: `/check-in?date=${date}` });
+    screen.getAllByRole('radio').forEach((option) => fireEvent.press(option));
+    await pressControl('Save');
+    expect((await readCollections(storage)).checkIns).toMatchObject([{ date: expected }]);
   });
 
   test('shows progress toward a locked badge', async () => {
