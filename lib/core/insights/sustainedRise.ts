@@ -14,6 +14,8 @@ export type SustainedRise = { trendPerWeek: number; weekCount: number };
 
 /** In the metric's stored unit. */
 type Variation = { noise: number; noiseFloor: number; drift: number };
+/** `isEstablished` is false after a loss, after a gap and in a short history. */
+type Baseline = { readings: DailySeries; isEstablished: boolean };
 type FittedLine = SustainedRise & { marginRatio: number };
 
 const HISTORY_DAYS = 182;
@@ -27,6 +29,8 @@ const SHORT_BASELINE_DAYS = 42;
 /** A lower baseline makes an alert likelier, so moving it down takes more than one margin. */
 const BASELINE_DROP_MARGINS = 1.5;
 const OUTLIER_NOISE_MULTIPLE = 4;
+/** A pair that ends this long after the previous reading is a new level, not two outliers. */
+const OUTLIER_PAIR_DAYS = 14;
 const SHORT_PERIOD_DAYS = [21, 28, 42, 56];
 const ALL_PERIOD_DAYS = [...SHORT_PERIOD_DAYS, 84, HISTORY_DAYS];
 const MIN_LINE_SPAN_DAYS = 14;
@@ -65,13 +69,31 @@ function calculateMedianChange(series: DailySeries): number {
   return new Float64Array(changes).sort()[changes.length >> 1] ?? 0;
 }
 
-/** Drops each reading that is over `limit` above, or over `limit` below, all of its neighbours. */
+/** Whether the readings at `firstIndex` and `lastIndex` are over `limit` above, or below, both neighbours. */
+function isOutlierRun(series: DailySeries, firstIndex: number, lastIndex: number, limit: number) {
+  const first = series[firstIndex];
+  const last = series[lastIndex];
+  const previous = series[firstIndex - 1] ?? series[lastIndex + 1];
+  if (!first || !last || !previous) return false;
+  if (first !== last && Math.abs(last.day - previous.day) >= OUTLIER_PAIR_DAYS) return false;
+  const next = series[lastIndex + 1] ?? previous;
+  return (
+    Math.min(first.value, last.value) > Math.max(previous.value, next.value) + limit ||
+    Math.max(first.value, last.value) < Math.min(previous.value, next.value) - limit
+  );
+}
+
+/** Drops outliers that occur alone or as two consecutive readings. */
 function removeOutliers(series: DailySeries, limit: number): DailySeries {
-  return series.filter(({ value }, index) => {
-    const previous = (series[index - 1] ?? series[index + 1])?.value ?? value;
-    const next = series[index + 1]?.value ?? previous;
-    return value <= Math.max(previous, next) + limit && value >= Math.min(previous, next) - limit;
-  });
+  const readings: DailyValue[] = [];
+  for (let index = 0; index < series.length; index += 1) {
+    const reading = series[index] as DailyValue;
+    const change = reading.value - (series[index - 1]?.value ?? Infinity);
+    if (Math.abs(change) <= limit) readings.push(reading);
+    else if (isOutlierRun(series, index, index + 1, limit)) index += 1;
+    else if (!isOutlierRun(series, index, index, limit)) readings.push(reading);
+  }
+  return readings;
 }
 
 /** Returns the mean of `later` minus the mean of `earlier`, in margins. */
@@ -81,22 +103,26 @@ function compareMeans(later: DailySeries, earlier: DailySeries, { noise, drift }
 }
 
 /** Returns all of `earlier`, or its last six weeks when the level changed before them. */
-function selectBaseline(earlier: DailySeries, lastDay: number, variation: Variation): DailySeries {
+function selectBaseline(earlier: DailySeries, lastDay: number, variation: Variation): Baseline {
   const newer = sliceSeries(earlier, lastDay - SHORT_BASELINE_DAYS + 1, lastDay);
   const older = earlier.slice(0, earlier.length - newer.length);
-  if (newer.length < MIN_READING_COUNT || older.length === 0) return earlier;
+  if (newer.length < MIN_READING_COUNT || older.length === 0) {
+    return { readings: earlier, isEstablished: false };
+  }
   const shift = compareMeans(newer, older, variation);
-  return shift > 1 || shift < -BASELINE_DROP_MARGINS ? newer : earlier;
+  if (shift < -BASELINE_DROP_MARGINS) return { readings: newer, isEstablished: false };
+  return { readings: shift > 1 ? newer : earlier, isEstablished: true };
 }
 
-/** Returns the recent mean minus the baseline mean in margins, or null without a baseline. */
+/** Applies the level test. Returns null without a baseline. */
 function compareWithBaseline(series: DailySeries, latestDay: number, variation: Variation) {
   const recentCount = sliceSeries(series, latestDay - RECENT_DAYS + 1, latestDay).length;
   const recent = series.slice(-Math.max(recentCount, MIN_READING_COUNT));
   const baselineEndDay = latestDay - BASELINE_GAP_DAYS;
   const earlier = sliceSeries(series.slice(0, -recent.length), -Infinity, baselineEndDay);
   if (earlier.length < MIN_READING_COUNT) return null;
-  return compareMeans(recent, selectBaseline(earlier, baselineEndDay, variation), variation);
+  const { readings, isEstablished } = selectBaseline(earlier, baselineEndDay, variation);
+  return { isEstablished, isExceeded: compareMeans(recent, readings, variation) > 1 };
 }
 
 /** Fits a line to `series`. Its noise is the scatter around the line, which a steep rise leaves small. */
@@ -125,7 +151,8 @@ function fitLine(series: DailySeries, { noiseFloor, drift }: Variation): FittedL
 /**
  * Returns the rise that the readings up to `day` show beyond their own variation, or null.
  * The margin is the drift allowance plus one standard error. Either the recent mean exceeds the
- * baseline by one margin, or a line through the latest weeks rises by 2.5 margins.
+ * baseline by one margin or, without an established baseline, a line through the latest weeks
+ * rises by 2.5 margins.
  */
 export function detectSustainedRise(
   series: DailySeries,
@@ -142,15 +169,16 @@ export function detectSustainedRise(
   const readings = removeOutliers(history, OUTLIER_NOISE_MULTIPLE * noise);
   if (!isRising(readings, day)) return null;
 
-  const baselineRatio = compareWithBaseline(readings, latestDay, variation);
-  const isAboveBaseline = baselineRatio !== null && baselineRatio > 1;
+  const baseline = compareWithBaseline(readings, latestDay, variation);
+  // A rise that stays within the margin of an established baseline is a recovery, as after illness.
+  if (baseline?.isEstablished && !baseline.isExceeded) return null;
   // When the baseline shows no rise, a long line would only repeat a rise that has ended.
-  const periods = isAboveBaseline || baselineRatio === null ? ALL_PERIOD_DAYS : SHORT_PERIOD_DAYS;
+  const periods = !baseline || baseline.isExceeded ? ALL_PERIOD_DAYS : SHORT_PERIOD_DAYS;
   const lines = periods.flatMap(
     (dayCount) => fitLine(sliceSeries(readings, latestDay - dayCount, latestDay), variation) ?? [],
   );
   const maxRatio = Math.max(...lines.map(({ marginRatio }) => marginRatio));
-  if (maxRatio <= (isAboveBaseline ? EPSILON : LINE_MARGIN_MULTIPLE)) return null;
+  if (maxRatio <= (baseline?.isExceeded ? EPSILON : LINE_MARGIN_MULTIPLE)) return null;
   const line = lines.find(({ marginRatio }) => marginRatio >= REPORTED_LINE_FRACTION * maxRatio);
   return line ? { trendPerWeek: line.trendPerWeek, weekCount: line.weekCount } : null;
 }

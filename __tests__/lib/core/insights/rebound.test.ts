@@ -63,6 +63,7 @@ describe('level confirmed', () => {
       [...createRamp(80, -0.1, 100), ...repeatValue(70, 60), ...createRamp(70, 0.026, 42)],
       1,
     ],
+    ['a jump that lasts five days', [...repeatValue(70, 90), ...repeatValue(74, 5)], 1],
     [
       'a rise with a stray low reading',
       [...repeatValue(70, 60), ...createRamp(70, 0.06, 33), 62, 72],
@@ -77,6 +78,18 @@ describe('level confirmed', () => {
     ['one 75 among a month of 70s', [...repeatValue(70, 25), 75, ...repeatValue(70, 5)], 1],
     ['one 76 after weekly 70s', [...repeatValue(70, 20), 76], 7],
     ['a stray low first reading', [60, ...repeatValue(70, 5)], 7],
+    ['two mistyped readings, the latest', [...repeatValue(70, 90), 80, 80], 1],
+    ['two mistyped readings, corrected since', [...repeatValue(70, 90), 80, 80, 70, 70], 1],
+    [
+      'two low readings in the baseline',
+      [...repeatValue(70, 30), 40, 40, ...createRamp(70, 0.001, 50)],
+      1,
+    ],
+    [
+      'a return to the earlier level after an illness',
+      [...repeatValue(70, 120), ...createRamp(67.5, 0.125, 20)],
+      1,
+    ],
     ['a three-day bump', [...repeatValue(70, 90), 71.5, 71.5, 71.5], 1],
     ['a steady loss above the goal', createRamp(90, -0.07, 120), 1],
     ['a loss after a rise', [...repeatValue(70, 90), ...createRamp(74, -0.05, 28)], 1],
@@ -103,6 +116,12 @@ describe('level confirmed', () => {
     const before = createReadings(repeatValue(70, 150)).slice(0, 90);
     const samples = [...before, ...createReadings([73.4, 73.6])];
     expect(detectWeightRebound(samples, 70, getDateBefore(1))).toBeNull();
+    expect(detectWeightRebound(samples, 70, TODAY)?.level).toBe('confirmed');
+  });
+
+  test('a rise from a lower level is confirmed after a gap in the log', () => {
+    const before = createReadings(repeatValue(80, 180)).slice(0, 60);
+    const samples = [...before, ...createReadings(createRamp(70, 0.1, 28))];
     expect(detectWeightRebound(samples, 70, TODAY)?.level).toBe('confirmed');
   });
 
