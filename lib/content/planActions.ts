@@ -33,7 +33,7 @@ export const PLAN_ACTIONS = {
     title: 'Do two short strength sessions',
     instructions: 'The routines on Habits need no equipment.',
     evidence: 'In trials of older adults losing weight, strength work preserved most lean tissue.',
-    sourceIds: ['sardeli2018'],
+    sourceIds: ['sardeli2018', 'cdcActivity'],
   },
   logFoodNoise: {
     title: 'Log food noise once a day',

@@ -35,6 +35,7 @@ export const SOURCES = {
     citation: 'Bull et al. (WHO), Br J Sports Med, 2020',
     doi: '10.1136/bjsports-2020-102955',
   },
+  cdcActivity: { citation: 'CDC physical activity guidance for adults' },
   lally2010: { citation: 'Lally et al., Eur J Soc Psychol, 2010', doi: '10.1002/ejsp.674' },
   wilding2022: { citation: 'Wilding et al., Diabetes Obes Metab, 2022', doi: '10.1111/dom.14725' },
   aronne2024: {

@@ -3,7 +3,7 @@ import { getTipOfTheDay, listTips } from '@/lib/content/tips';
 import { shiftDate } from '@/lib/core/model/localDate';
 import { PHASES } from '@/lib/core/model/records';
 
-const audience = { unit: 'kg', isTakingMedication: null } as const;
+const audience = { unit: 'kg', isTakingMedication: null, isWeightTrackingPaused: false } as const;
 
 describe.each(PHASES)('the tips for %s', (phase) => {
   const tips = listTips(phase, audience);
@@ -21,6 +21,11 @@ describe.each(PHASES)('the tips for %s', (phase) => {
       (_, index) => getTipOfTheDay(phase, audience, shiftDate('2027-01-10', index)).id,
     );
     expect(new Set(shownIds).size).toBe(tips.length);
+  });
+
+  test('do not mention the scale while weight tracking is paused', () => {
+    const pausedTips = listTips(phase, { ...audience, isWeightTrackingPaused: true });
+    expect(pausedTips.map(({ text }) => text).join(' ')).not.toMatch(/\bweigh(ing)?\b|scale/i);
   });
 
   test('name no kilograms to a user of pounds', () => {

@@ -8,7 +8,7 @@ import type { Tip } from './tip';
 import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
 import type { Phase, Profile } from '@/lib/core/model/records';
 
-type TipAudience = Pick<Profile, 'unit' | 'isTakingMedication'>;
+type TipAudience = Pick<Profile, 'unit' | 'isTakingMedication' | 'isWeightTrackingPaused'>;
 
 const TIPS_BY_PHASE: Record<Phase, readonly Tip[]> = {
   starting: STARTING_TIPS,
@@ -24,6 +24,7 @@ export function listTips(phase: Phase, audience: TipAudience): Tip[] {
       ({ isTakingMedication }) =>
         isTakingMedication === undefined || isTakingMedication === audience.isTakingMedication,
     )
+    .filter(({ topic }) => topic !== 'weight' || !audience.isWeightTrackingPaused)
     .map((tip) => (audience.unit === 'lb' ? { ...tip, text: tip.textInPounds ?? tip.text } : tip));
 }
 

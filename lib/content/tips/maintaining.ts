@@ -22,7 +22,7 @@ export const MAINTAINING_TIPS: readonly Tip[] = [
   },
   {
     id: 'holidays',
-    topic: 'habits',
+    topic: 'weight',
     text: 'Holidays tend to leave a little weight behind. In one trial, regular weighing and a simple plan kept people about half a kilo lighter.',
     textInPounds:
       'Holidays tend to leave a little weight behind. In one trial, regular weighing and a simple plan kept people about a pound lighter.',
@@ -65,7 +65,7 @@ export const MAINTAINING_TIPS: readonly Tip[] = [
   {
     id: 'boredom',
     topic: 'appetite',
-    text: 'Boredom can feel like wanting a snack. Logging the kind of hunger helps you tell them apart.',
+    text: 'Boredom can feel like wanting a snack. Next time, try logging which kind of hunger it is.',
     sourceIds: ['moynihan2015'],
   },
   {
@@ -90,7 +90,7 @@ export const MAINTAINING_TIPS: readonly Tip[] = [
   {
     id: 'checkUpOffMedication',
     topic: 'medication',
-    text: 'Regain can be gradual long after treatment ends. If your trend changes, your prescriber will want to know.',
+    text: 'In studies, regain after treatment came gradually, over many months. If your trend changes, your prescriber will want to know.',
     isTakingMedication: false,
     sourceIds: ['west2026'],
   },

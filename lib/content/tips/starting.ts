@@ -11,7 +11,7 @@ export const STARTING_TIPS: readonly Tip[] = [
     id: 'leanTissue',
     topic: 'movement',
     text: 'Some of any weight lost is lean tissue. Strength work twice a week helps you keep it.',
-    sourceIds: ['look2025', 'sardeli2018'],
+    sourceIds: ['look2025', 'sardeli2018', 'cdcActivity'],
   },
   {
     id: 'proteinSmallMeals',
@@ -66,13 +66,13 @@ export const STARTING_TIPS: readonly Tip[] = [
   {
     id: 'proteinWithStrength',
     topic: 'movement',
-    text: 'Protein and strength work go together. A joint advisory on GLP-1 treatment recommends both.',
+    text: 'Protein and strength work go together. A joint advisory on GLP-1 treatment recommends both. If you have kidney disease, ask your clinician first.',
     sourceIds: ['mozaffarian2025'],
   },
   {
     id: 'scaleEstimates',
     topic: 'weight',
-    text: 'Smart scales are accurate for weight and rough for body fat. Treat fat and muscle readings as estimates.',
+    text: 'In a test of three smart scales, weight was accurate and body fat was not. Treat fat and muscle readings as estimates.',
     sourceIds: ['frijaMasson2021'],
   },
 ];

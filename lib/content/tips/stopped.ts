@@ -22,15 +22,15 @@ export const STOPPED_TIPS: readonly Tip[] = [
   {
     id: 'peopleDifferStopped',
     topic: 'weight',
-    text: 'People differ widely after stopping. In one trial, about 1 in 6 kept most of their loss for a year.',
+    text: 'People differ widely after stopping. In one trial, about 1 in 6 kept off at least 80% of what they had lost for a year.',
     sourceIds: ['aronne2024', 'horn2025'],
   },
   {
     id: 'averageRegain',
     topic: 'weight',
-    text: 'After stopping, regain averages about 0.8\u00a0kg a month. That is too slow to see day to day, so watch the trend.',
+    text: 'After semaglutide or tirzepatide, regain averages about 0.8\u00a0kg a month. That is too slow to see day to day, so watch the trend.',
     textInPounds:
-      'After stopping, regain averages about 1.8\u00a0lb a month. That is too slow to see day to day, so watch the trend.',
+      'After semaglutide or tirzepatide, regain averages about 1.8\u00a0lb a month. That is too slow to see day to day, so watch the trend.',
     sourceIds: ['west2026'],
   },
   {
@@ -72,7 +72,7 @@ export const STOPPED_TIPS: readonly Tip[] = [
   {
     id: 'tellPrescriber',
     topic: 'medication',
-    text: 'Blood pressure and blood sugar can drift back along with weight. Ask your prescriber whether yours need a recheck.',
+    text: 'In one trial, most gains in heart and metabolic health drifted back along with weight. Ask your prescriber whether you need a recheck.',
     sourceIds: ['wilding2022'],
   },
 ];

@@ -52,7 +52,7 @@ export const TAPERING_TIPS: readonly Tip[] = [
   {
     id: 'moveSnacks',
     topic: 'habits',
-    text: 'Rearrange the kitchen before cravings get louder. In one lab trial, fewer people took a snack when it was out of reach.',
+    text: 'Rearrange the kitchen before cravings get louder. In one of two lab trials, fewer people took a snack when it was further away.',
     sourceIds: ['hunter2018'],
   },
   {
