@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 
 import { describeContext, describeRise } from './describeAlert';
 
@@ -8,9 +7,14 @@ import { HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/layout';
-import { listAlerts, type ReboundAlert } from '@/lib/core/insights/alerts';
+import { findLeadingAlert, listAlerts, type ReboundAlert } from '@/lib/core/insights/alerts';
 import { useToday } from '@/lib/core/services/today';
-import { useCurrentPhase, useProfile, useRecords, useRecordStore } from '@/lib/core/store/hooks';
+import {
+  useCollections,
+  useCurrentPhase,
+  useProfile,
+  useRecordStore,
+} from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
 
@@ -73,20 +77,12 @@ function AlertBanner({ alert, isLeading }: { alert: ReboundAlert; isLeading: boo
 }
 
 export function AlertBanners() {
-  const measurements = useRecords('measurements');
-  const goals = useRecords('goals');
-  const profiles = useRecords('profiles');
-  const alertDismissals = useRecords('alertDismissals');
-  const today = useToday();
-  const alerts = useMemo(
-    () => listAlerts({ measurements, goals, profiles, alertDismissals }, today),
-    [measurements, goals, profiles, alertDismissals, today],
-  );
+  const alerts = listAlerts(useCollections(), useToday());
   const activeAlerts = alerts.filter(({ state }) => state === 'active');
   const settlingAlerts = alerts.filter(({ state }) => state === 'settling');
   if (activeAlerts.length + settlingAlerts.length === 0) return null;
 
-  const leadingAlert = activeAlerts.find(({ level }) => level === 'confirmed');
+  const leadingAlert = findLeadingAlert(alerts);
   return (
     <Column gap="sm">
       {activeAlerts.map((alert) => (

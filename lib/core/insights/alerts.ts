@@ -115,11 +115,28 @@ function findAlert(
   return { ...alert, state: current ? 'active' : 'settling' };
 }
 
-/** Returns at most one alert per metric, weight first; none while weight tracking is paused. */
-export function listAlerts(collections: AlertCollections, today: LocalDate): ReboundAlert[] {
+const alertCache = new WeakMap<AlertCollections, { day: number; alerts: ReboundAlert[] }>();
+
+/**
+ * Returns at most one alert per metric, weight first; none while weight tracking is paused.
+ * The result is computed once per immutable `collections` and day.
+ */
+export function listAlerts(
+  collections: AlertCollections,
+  today: LocalDate,
+): readonly ReboundAlert[] {
   if (collections.profiles[0]?.isWeightTrackingPaused) return [];
   const day = toDayNumber(today);
-  return ALERT_METRICS.flatMap((metric) => findAlert(collections, metric, day) ?? []);
+  const cacheEntry = alertCache.get(collections);
+  if (cacheEntry?.day === day) return cacheEntry.alerts;
+  const alerts = ALERT_METRICS.flatMap((metric) => findAlert(collections, metric, day) ?? []);
+  alertCache.set(collections, { day, alerts });
+  return alerts;
+}
+
+/** Returns the first active alert at level `confirmed`, whose banner links to the weekly plan. */
+export function findLeadingAlert(alerts: readonly ReboundAlert[]): ReboundAlert | undefined {
+  return alerts.find(({ state, level }) => state === 'active' && level === 'confirmed');
 }
 
 function replayEpisodes(

@@ -8,26 +8,21 @@ export type DailyValue = { day: number; value: number };
 /** One value per logged day, in ascending order. */
 export type DailySeries = readonly DailyValue[];
 
-function isInDateOrder(samples: readonly MeasurementSample[]): boolean {
-  let previousDate = '';
-  for (const { date } of samples) {
-    if (date < previousDate) return false;
-    previousDate = date;
-  }
-  return true;
+function sortByDate(samples: readonly MeasurementSample[]): MeasurementSample[] {
+  return [...samples].sort((first, second) => toDayNumber(first.date) - toDayNumber(second.date));
 }
 
 /** Averages `samples` by day. They may be unsorted and may repeat a date. */
 export function buildDailySeries(samples: readonly MeasurementSample[]): DailySeries {
-  const sortedSamples = isInDateOrder(samples)
-    ? samples
-    : [...samples].sort((first, second) => toDayNumber(first.date) - toDayNumber(second.date));
   const series: DailyValue[] = [];
-  let current: DailyValue | undefined;
+  let current: DailyValue = { day: -Infinity, value: 0 };
   let readingCount = 0;
-  for (const { date, value } of sortedSamples) {
+  // Without a JIT compiler, an indexed loop is faster than `for...of`.
+  for (let index = 0; index < samples.length; index += 1) {
+    const { date, value } = samples[index] as MeasurementSample;
     const day = toDayNumber(date);
-    if (current?.day === day) {
+    if (day < current.day) return buildDailySeries(sortByDate(samples));
+    if (day === current.day) {
       readingCount += 1;
       current.value += (value - current.value) / readingCount;
     } else {
