@@ -33,8 +33,7 @@ function describePeak({ startHour, weekdayIndex }: CravingPeak): string | undefi
   return t('insights.cravings.peakOnWeekday', { weekday, time: block.time });
 }
 
-function PeakHeadline({ logs }: Props) {
-  const peak = findCravingPeak(logs, useToday());
+function PeakHeadline({ peak }: { peak: CravingPeak | null }) {
   return (
     <Column accessible>
       <HintText>{t('insights.cravings.peakCaption')}</HintText>
@@ -98,15 +97,18 @@ function SleepSection({ logs }: Props) {
 
 /** `logs` are those of the last 28 days. */
 export function CravingPatterns({ logs }: Props) {
+  const peak = findCravingPeak(logs, useToday());
   return (
     <>
       <Column gap="lg">
-        <PeakHeadline logs={logs} />
+        <PeakHeadline peak={peak} />
         <HeatGrid grid={buildHeatGrid(logs)} />
-        <TextButton
-          label={t('insights.cravings.remind')}
-          onPress={() => router.navigate('/reminders')}
-        />
+        {peak && (
+          <TextButton
+            label={t('insights.cravings.remind')}
+            onPress={() => router.navigate('/reminders')}
+          />
+        )}
       </Column>
       <TopTriggers logs={logs} />
       <HungerSplit logs={logs} />

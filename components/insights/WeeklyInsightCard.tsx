@@ -20,9 +20,11 @@ function describeChange({ meanIntensity, previousMeanIntensity }: WeekSummary): 
   return t(`insights.weekly.change.${change > 0 ? 'louder' : 'quieter'}`, { difference });
 }
 
-function Figure({ label, value }: { label: string; value: string }) {
+type FigureProps = { label: string; value: string; spokenValue?: string };
+
+function Figure({ label, value, spokenValue = value }: FigureProps) {
   return (
-    <Column accessible>
+    <Column accessible role="group" aria-label={`${label}: ${spokenValue}`}>
       <AppText variant="heading">{value}</AppText>
       <AppText variant="caption" color="secondaryText">
         {label}
@@ -46,7 +48,11 @@ function Summary({ summary }: { summary: WeekSummary }) {
     <>
       <Row gap="section" align="flex-start" wrap>
         {meanIntensity !== null && (
-          <Figure label={t('insights.weekly.foodNoise')} value={meanIntensity.toFixed(1)} />
+          <Figure
+            label={t('insights.weekly.foodNoise')}
+            value={meanIntensity.toFixed(1)}
+            spokenValue={t('insights.weekly.intensity', { value: formatFigure(meanIntensity) })}
+          />
         )}
         {greenDayCount !== null && (
           <Figure
@@ -58,6 +64,7 @@ function Summary({ summary }: { summary: WeekSummary }) {
           <Figure
             label={t('insights.weekly.sleep')}
             value={t('insights.hours', { value: formatFigure(meanSleepHours) })}
+            spokenValue={t('insights.weekly.spokenHours', { value: formatFigure(meanSleepHours) })}
           />
         )}
       </Row>

@@ -14,6 +14,7 @@ import {
   buildWeeklyPlan,
   type FactorChange,
   PLAN_FACTORS,
+  type PlanAction,
   type PlanFactor,
 } from '@/lib/core/insights/plan';
 import { useToday } from '@/lib/core/services/today';
@@ -51,6 +52,12 @@ function ChangeRow({ factor, change }: { factor: PlanFactor; change: FactorChang
   );
 }
 
+function describeReason({ factor, triggerLabel }: PlanAction, isBelowRange: boolean): string {
+  if (isBelowRange) return t('insights.plan.belowRangeReason');
+  if (triggerLabel) return t('insights.plan.triggerReason', { label: triggerLabel });
+  return factor ? t(`insights.plan.${factor}.reason`) : t('insights.plan.defaultReason');
+}
+
 export function WeeklyPlanScreen() {
   const collections = useCollections();
   const { phase } = useCurrentPhase();
@@ -59,7 +66,6 @@ export function WeeklyPlanScreen() {
     () => buildWeeklyPlan(collections, phase, today),
     [collections, phase, today],
   );
-  const defaultReason = t(`insights.plan.${isBelowRange ? 'belowRangeReason' : 'defaultReason'}`);
   return (
     <StackPage title={t('insights.plan.title')}>
       <Section title={t('insights.plan.changesTitle')}>
@@ -79,11 +85,11 @@ export function WeeklyPlanScreen() {
         trailing={<HintText>{t('insights.plan.actionsHint')}</HintText>}
         gap="md"
       >
-        {actions.map(({ move, factor }) => (
+        {actions.map((action) => (
           <CounterMoveCard
-            key={move.title}
-            caption={factor ? t(`insights.plan.${factor}.reason`) : defaultReason}
-            move={move}
+            key={action.move.title}
+            caption={describeReason(action, isBelowRange)}
+            move={action.move}
           />
         ))}
       </Section>

@@ -66,6 +66,6 @@ test('a rising waist has its own banner', async () => {
 
 test('a rise that has eased shrinks to a settling row', async () => {
   await renderApp({ demo: 'settling' });
-  expect(screen.getByText('Your weight trend is settling.')).toBeOnTheScreen();
+  expect(screen.getByText('Your weight trend may be settling.')).toBeOnTheScreen();
   expect(screen.queryByText(CONFIRMED_TITLE)).toBeNull();
 });

@@ -51,6 +51,12 @@ test('the peak is stated in words', async () => {
   expect(screen.getByText('Fridays after 9 pm')).toBeOnTheScreen();
 });
 
+test('without a peak, no reminder before the peak is offered', async () => {
+  await renderCravings(createLogs(7, { intensity: 0 }));
+  expect(screen.getByText('No peak: every log was quiet')).toBeOnTheScreen();
+  expect(screen.queryByText('Remind me before my peak')).toBeNull();
+});
+
 describe('a top trigger', () => {
   const logs = createDaily(9, 0, (daysAgo) =>
     createLog(daysAgo, { triggerIds: ['boredom'], didHelpByTriggerId: { boredom: daysAgo < 8 } }),

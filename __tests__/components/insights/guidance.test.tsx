@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDaily, createLog } from '../../lib/core/insights/insightFixtures';
 import { pressControl, renderApp, TODAY } from '../../support/renderApp';
 
 import { getTipOfTheDay } from '@/lib/content/tips';
@@ -12,7 +13,12 @@ describe('tips', () => {
     await pressControl(/Tapering/, 'radio');
     await pressControl('Save');
     await pressControl(/^Today/);
-    const { text } = getTipOfTheDay('tapering', { unit: 'kg', isTakingMedication: null }, TODAY);
+    const audience = {
+      unit: 'kg',
+      isTakingMedication: null,
+      isWeightTrackingPaused: false,
+    } as const;
+    const { text } = getTipOfTheDay('tapering', audience, TODAY);
     expect(screen.getByText('Tip for tapering')).toBeOnTheScreen();
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -32,6 +38,14 @@ describe('the plan', () => {
     expect(screen.getByText('Because you’ve logged less activity')).toBeOnTheScreen();
   });
 
+  test('names the trigger that a counter-move answers', async () => {
+    const foodNoiseLogs = createDaily(41, 0, (daysAgo) =>
+      createLog(daysAgo, { intensity: daysAgo < 14 ? 7 : 4, triggerIds: ['boredom'] }),
+    );
+    await renderApp({ path: '/plan', records: { foodNoiseLogs } });
+    expect(screen.getByText(/Your top trigger: Boredom/)).toBeOnTheScreen();
+  });
+
   test('offers three default actions without a history', async () => {
     await renderApp({ path: '/plan' });
     expect(screen.getAllByText('For your phase')).toHaveLength(3);
@@ -47,6 +61,11 @@ describe('weekly insights', () => {
   test('Habits shows the latest finished week', async () => {
     await renderApp({ path: '/habits', demo: 'stable' });
     expect(screen.getByText('Week of 28 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('VoiceOver reads a figure after its label, with its scale', async () => {
+    await renderApp({ path: '/weekly-insights', demo: 'stable' });
+    expect(screen.getAllByLabelText(/^Food noise: [\d.]+ of 10$/)).not.toHaveLength(0);
   });
 
   test('a week with under three logged days reads "Not enough data"', async () => {

@@ -11,7 +11,7 @@ import {
 } from '@/lib/content/planActions';
 import { type CounterMove, findTrigger } from '@/lib/content/triggers';
 import { type LocalDate, shiftDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { Collections, Phase } from '@/lib/core/model/records';
+import type { Collections, FoodNoiseLog, Phase } from '@/lib/core/model/records';
 import { sliceByDate } from '@/lib/core/model/sorted';
 
 export const PLAN_FACTORS = ['foodNoise', 'sleep', 'activity'] as const;
@@ -25,7 +25,7 @@ export type FactorChange = {
 };
 
 /** `factor` is the change that the action answers, or null for a default action. */
-type PlanAction = { move: CounterMove; factor: PlanFactor | null };
+export type PlanAction = { move: CounterMove; factor: PlanFactor | null; triggerLabel?: string };
 
 type WeeklyPlan = {
   /** A change is null when either period has too few records. */
@@ -40,6 +40,11 @@ const MIN_RECORD_COUNT = 3;
 const MAX_ACTION_COUNT = 3;
 /** A smaller difference reads as steady. */
 const MIN_CHANGE: Record<PlanFactor, number> = { foodNoise: 0.5, sleep: 0.5, activity: 30 };
+/** By trigger id, the plan action that replaces its counter-move, so that the plan lists only one. */
+const EQUIVALENT_ACTIONS: Partial<Record<string, CounterMove>> = {
+  tiredness: PLAN_ACTIONS.bedtime,
+  timeOfDay: PLAN_ACTIONS.ifThenPlan,
+};
 
 function splitPeriods<Item extends { date: LocalDate }>(
   records: readonly Item[],
@@ -88,14 +93,18 @@ function isWeightBelowRange(collections: Collections, today: LocalDate): boolean
 }
 
 /** Physical hunger gets food; other food noise gets the counter-move of its top trigger. */
-function selectFoodNoiseMove(collections: Collections, today: LocalDate): CounterMove {
-  const { recent } = splitPeriods(collections.foodNoiseLogs, today);
-  if (findDominantHungerType(recent) === 'physical') return PLAN_ACTIONS.protein;
-  const triggerId = rankTriggers(recent)[0]?.triggerId;
-  // The counter-move for tiredness is an earlier bedtime; sharing one object avoids listing both.
-  if (triggerId === 'tiredness') return PLAN_ACTIONS.bedtime;
-  const trigger = triggerId ? findTrigger(triggerId, collections.customTriggers) : undefined;
-  return trigger?.counterMove ?? PLAN_ACTIONS.ifThenPlan;
+function selectFoodNoiseAction(
+  recentLogs: readonly FoodNoiseLog[],
+  { customTriggers }: Collections,
+): PlanAction {
+  const factor = 'foodNoise';
+  if (findDominantHungerType(recentLogs) === 'physical')
+    return { move: PLAN_ACTIONS.protein, factor };
+  const [topRecord] = rankTriggers(recentLogs);
+  const trigger = topRecord && findTrigger(topRecord.triggerId, customTriggers);
+  if (!trigger) return { move: PLAN_ACTIONS.ifThenPlan, factor };
+  const move = EQUIVALENT_ACTIONS[trigger.id] ?? trigger.counterMove;
+  return { move, factor, triggerLabel: trigger.label };
 }
 
 function toDefaultActions(ids: readonly PlanActionId[]): PlanAction[] {
@@ -121,7 +130,7 @@ export function buildWeeklyPlan(
 
   const candidates: PlanAction[] = [];
   if (changes.foodNoise?.direction === 'up') {
-    candidates.push({ move: selectFoodNoiseMove(collections, today), factor: 'foodNoise' });
+    candidates.push(selectFoodNoiseAction(logPeriods.recent, collections));
   }
   if (changes.sleep?.direction === 'down') {
     candidates.push({ move: PLAN_ACTIONS.bedtime, factor: 'sleep' });

@@ -12,13 +12,13 @@ export const insights = {
     points: '{{value}} points',
     context: {
       onMedication: 'That can happen during treatment too, and it is worth a look.',
-      stopped: 'That is common after stopping, and it is not a failure.',
+      stopped: 'That is common after stopping, and worth a look.',
       general: 'That is more than your usual ups and downs.',
       estimate: 'Scales only estimate body fat, so read it loosely.',
     },
     seePlan: 'See this week’s plan',
     seeMethod: 'How alerts work',
-    settling: 'Your {{metric}} trend is settling.',
+    settling: 'Your {{metric}} trend may be settling.',
     stale: 'Your {{metric}} was rising. A new entry will show where it stands.',
   },
   tips: {
@@ -53,7 +53,7 @@ export const insights = {
       down: 'Food noise is quieter',
       steady: 'Food noise is steady',
       unknown: 'Food noise',
-      detail: '{{recent}} of 10, from {{previous}}',
+      detail: '{{recent}} of 10, was {{previous}}',
       reason: 'Because food noise is louder',
     },
     sleep: {
@@ -61,7 +61,7 @@ export const insights = {
       down: 'You’re sleeping less',
       steady: 'Sleep is steady',
       unknown: 'Sleep',
-      detail: '{{recent}} hours a night, from {{previous}}',
+      detail: '{{recent}} hours a night, was {{previous}}',
       reason: 'Because you’re sleeping less',
     },
     activity: {
@@ -69,13 +69,14 @@ export const insights = {
       down: 'You’ve logged less activity',
       steady: 'Activity is steady',
       unknown: 'Activity',
-      detail: '{{recent}} minutes a week, from {{previous}}',
+      detail: '{{recent}} minutes a week, was {{previous}}',
       reason: 'Because you’ve logged less activity',
     },
     tooFewLogs: 'Too few logs to compare yet',
     actionsTitle: 'What to try',
     actionsHint: 'One of these is enough for a week.',
     defaultReason: 'For your phase',
+    triggerReason: 'Because food noise is louder. Your top trigger: {{label}}',
     belowRangeReason: 'Because you’re below your range',
     prescriberTitle: 'When to talk to your prescriber',
     prescriber:
@@ -86,7 +87,7 @@ export const insights = {
   cravings: {
     title: 'Cravings',
     entryTitle: 'Cravings patterns',
-    entrySubtitle: 'When food noise peaks, and what helps',
+    entrySubtitle: 'Your peaks and triggers',
     unlockTitle: 'Log {{count}} times to unlock patterns',
     progress: '{{logCount}} of {{required}} logs in the last 28 days',
     unlockMessage: 'You’ll see when food noise peaks, what sets it off and which moves help.',
@@ -148,6 +149,8 @@ export const insights = {
     loggedDays_other: '{{count}} days logged. A summary needs 3.',
     noFigures: 'Food-noise logs and check-ins fill in this summary.',
     foodNoise: 'Food noise',
+    intensity: '{{value}} of 10',
+    spokenHours: '{{value}} hours',
     greenDays: 'Days in green',
     greenDayCount: '{{count}} of 7',
     sleep: 'Sleep',
@@ -186,14 +189,14 @@ export const insights = {
       'Your last 3 weeks, with at least 5 weigh-ins, climb by more than {{rate}} a week, and your average is above your goal. It is quick, and often just fluctuation.',
     confirmedTitle: '“Edging up”',
     confirmed:
-      'Your last 3 weeks are compared with your earlier level, and a line is drawn through your latest weeks. If either shows a rise larger than your own ups and downs explain, and you are above your goal and still rising, it is confirmed.',
+      'Your last 3 weeks are compared with your earlier level or, if you don’t have one yet, a line is drawn through your latest weeks. If the rise is larger than your own ups and downs explain, and you are above your goal and still rising, it is confirmed.',
     alertsDetail:
-      'A stray reading, far from those around it, is left out, and weighing once a week is enough. Waist and body fat get this alert too, with a wider margin.',
+      'One or two stray readings, far from those around them, are left out, and weighing once a week is enough. Waist and body fat get this alert too, with a wider margin.',
     afterTitle: 'After an alert',
     after:
       'When the rise eases, the banner shrinks to a quiet line for a week. The alert ends after 14 days without a rise. Dismissing one hides it for 7 days, and correcting an entry corrects the alert.',
     noiseTitle: 'Why not every bump',
     noise:
-      'Weight moves from day to day, over weekends and around periods. Regain after stopping averages about {{rate}} a month, so it takes several weeks to tell the two apart. An alert can still be wrong, or late.',
+      'Weight moves from day to day, over weekends and around periods. Regain after semaglutide or tirzepatide averages about {{rate}} a month, so it takes several weeks to tell the two apart. An alert can still be wrong, or late.',
   },
 } as const;

@@ -62,6 +62,15 @@ test('an action that answers two changes is listed once', () => {
   ).toEqual([PLAN_ACTIONS.bedtime, PLAN_ACTIONS.protein, PLAN_ACTIONS.ifThenPlan]);
 });
 
+test('a time-of-day trigger gets one if-then plan', () => {
+  const foodNoiseLogs = createLouderLogs({ triggerIds: ['timeOfDay'] });
+  expect(buildPlan({ foodNoiseLogs }).actions.map(({ move }) => move)).toEqual([
+    PLAN_ACTIONS.ifThenPlan,
+    PLAN_ACTIONS.protein,
+    PLAN_ACTIONS.walk,
+  ]);
+});
+
 test('a short history gets the default actions of the phase', () => {
   const plan = buildPlan({ foodNoiseLogs: createDaily(15, 0, (daysAgo) => createLog(daysAgo)) });
   expect(plan.changes).toEqual({ foodNoise: null, sleep: null, activity: null });
