@@ -12,6 +12,7 @@ import { Column } from '@/components/ui/layout';
 import { MetricChart } from '@/components/zone/MetricChart';
 import { describeValueSource, MetricHeadline } from '@/components/zone/MetricHeadline';
 import { useMetricStatus } from '@/components/zone/useMetricStatus';
+import { findLeadingAlert, listAlerts } from '@/lib/core/insights/alerts';
 import {
   isLosingTowardGoal,
   type MetricStatus,
@@ -20,7 +21,12 @@ import {
 import { getZoneLimits } from '@/lib/core/insights/zone';
 import { formatDisplayValue, formatMeasurement, type WeightUnit } from '@/lib/core/model/units';
 import { useToday } from '@/lib/core/services/today';
-import { useCurrentGoal, useCurrentPhase, useProfile } from '@/lib/core/store/hooks';
+import {
+  useCollections,
+  useCurrentGoal,
+  useCurrentPhase,
+  useProfile,
+} from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 
 const CHART_DAY_COUNT = 30;
@@ -123,6 +129,8 @@ function FirstWeightPrompt() {
 export function WeightSummary() {
   const status = useMetricStatus('weight');
   const { phase } = useCurrentPhase();
+  const alerts = listAlerts(useCollections(), useToday());
+  const hasPlanLinkInAlert = findLeadingAlert(alerts) !== undefined;
   if (!status?.zoneStatus) return <FirstWeightPrompt />;
   const { zoneStatus } = status;
   const isLosingToGoal = isLosingTowardGoal(phase, zoneStatus);
@@ -139,7 +147,7 @@ export function WeightSummary() {
         />
       </Touchable>
       {!isLosingToGoal && <LossSinceStart status={status} zoneStatus={zoneStatus} />}
-      {zoneStatus.zone !== 'green' && !isLosingToGoal && (
+      {zoneStatus.zone !== 'green' && !isLosingToGoal && !hasPlanLinkInAlert && (
         <TextButton label={t('today.seePlan')} onPress={() => router.navigate('/plan')} />
       )}
       {zoneStatus.isLevelAboveRange && <HoldOffer weightKg={status.representativeValue} />}

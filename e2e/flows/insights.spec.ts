@@ -18,7 +18,7 @@ test('the seventh log unlocks the heat grid', async ({ page }) => {
 
 test('a confirmed alert leads to the plan and can then be dismissed', async ({ page }) => {
   await openPreview(page, '/', { demo: 'regaining' });
-  await getButton(page, 'See this week’s plan').first().click();
+  await getButton(page, 'See this week’s plan').click();
   await expect(page.getByRole('heading', { name: 'What changed' })).toBeVisible();
   await page.goBack();
   await getButton(page, 'Dismiss: Your weight is edging up').click();

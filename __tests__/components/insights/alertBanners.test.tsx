@@ -59,6 +59,17 @@ test('a confirmed banner opens the plan', async () => {
   expect(screen.getByRole('heading', { name: 'What to try' })).toBeOnTheScreen();
 });
 
+test('a confirmed alert in the yellow zone shows one link to the plan', async () => {
+  await renderApp({ demo: 'regaining' });
+  expect(screen.getAllByText('See this week’s plan')).toHaveLength(1);
+});
+
+test('after a dismissal, the yellow zone links to the plan', async () => {
+  await renderApp({ demo: 'regaining' });
+  await pressControl(`Dismiss: ${CONFIRMED_TITLE}`);
+  expect(screen.getByText('See this week’s plan')).toBeOnTheScreen();
+});
+
 test('a rising waist has its own banner', async () => {
   await renderApp({ demo: 'fastRegain' });
   expect(screen.getByText('Your waist is edging up')).toBeOnTheScreen();
