@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { ImportPreview } from './ImportPreview';
-import { ReadingProgress, SavingProgress } from './ImportProgress';
+import { ImportProgress } from './ImportProgress';
 import { ImportQuestionPage } from './ImportQuestionPage';
 import { ImportStart } from './ImportStart';
 import { useImportFlow } from './useImportFlow';
@@ -42,8 +42,8 @@ function ImportDone({ batch, onUndone }: { batch: ImportBatch; onUndone(): void 
 export function ImportScreen() {
   const { step, chooseFile, parseFile, saveMeasurements, restart } = useImportFlow();
   if (step.name === 'start') return <ImportStart onChooseFile={chooseFile} />;
-  if (step.name === 'reading') return <ReadingProgress />;
-  if (step.name === 'saving') return <SavingProgress completedFraction={step.completedFraction} />;
+  if (step.name === 'working')
+    return <ImportProgress task={step.task} completedFraction={step.completedFraction} />;
   if (step.name === 'done') return <ImportDone batch={step.batch} onUndone={restart} />;
 
   const { file, answers, result } = step;

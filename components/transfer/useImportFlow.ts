@@ -7,7 +7,7 @@ import {
   type ImportedMeasurement,
   type ImportResult,
 } from '@/lib/core/csv/importResult';
-import { type ImportAnswers, parseMeasurementCsv } from '@/lib/core/csv/parseMeasurements';
+import { type ImportAnswers, parseMeasurementCsvInSteps } from '@/lib/core/csv/parseMeasurements';
 import { useServices } from '@/lib/core/services/context';
 import type { PickedFile } from '@/lib/core/services/documents';
 import { useToday } from '@/lib/core/services/today';
@@ -26,9 +26,8 @@ type ReviewStep = {
 
 type ImportStep =
   | { name: 'start' }
-  | { name: 'reading' }
   | ReviewStep
-  | { name: 'saving'; completedFraction: number }
+  | { name: 'working'; task: 'reading' | 'saving'; completedFraction: number }
   | { name: 'done'; batch: ImportBatch };
 
 /** Lets the progress view appear before a long synchronous task starts. */
@@ -45,17 +44,25 @@ export function useImportFlow() {
   const showRejection = (name: string, result: ImportResult) =>
     setStep({ name: 'review', file: { name, text: '' }, answers: {}, result });
 
+  const showProgress = (task: 'reading' | 'saving', completedFraction: number) =>
+    setStep({ name: 'working', task, completedFraction });
+
   const parseFile = async (file: SourceFile, answers: ImportAnswers): Promise<void> => {
-    setStep({ name: 'reading' });
-    await waitForRender();
-    const result = parseMeasurementCsv(file.text, { ...answers, today });
-    setStep({ name: 'review', file, answers, result });
+    const parser = parseMeasurementCsvInSteps(file.text, { ...answers, today });
+    let progress: IteratorResult<number, ImportResult> = { value: 0 };
+    while (!progress.done) {
+      showProgress('reading', progress.value);
+      await waitForRender();
+      progress = parser.next();
+    }
+    setStep({ name: 'review', file, answers, result: progress.value });
   };
 
   const readFile = async ({ name, byteCount, readText }: PickedFile): Promise<void> => {
     const rejection = checkFileInfo(name, byteCount);
-    if (rejection) showRejection(name, rejection);
-    else await parseFile({ name, text: await readText() }, {});
+    if (rejection) return showRejection(name, rejection);
+    showProgress('reading', 0);
+    await parseFile({ name, text: await readText() }, {});
   };
 
   const chooseFile = async (): Promise<void> => {
@@ -68,14 +75,14 @@ export function useImportFlow() {
   };
 
   const saveMeasurements = async (review: ReviewStep, measurements: ImportedMeasurement[]) => {
-    const showProgress = (completedFraction: number) =>
-      setStep({ name: 'saving', completedFraction });
-    showProgress(0);
+    showProgress('saving', 0);
     await waitForRender();
     const importedAt = clock.now();
     const drafts = createImportDrafts(measurements, importedAt);
     try {
-      await store.saveRecords('measurements', drafts, showProgress);
+      await store.saveRecords('measurements', drafts, (fraction) =>
+        showProgress('saving', fraction),
+      );
       haptics.playSuccess();
       setStep({ name: 'done', batch: { importedAt, ids: drafts.map(({ id }) => id) } });
     } catch (error) {

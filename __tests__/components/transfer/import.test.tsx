@@ -102,6 +102,17 @@ test('an import can be undone after a relaunch', async () => {
   expect(await readValues(storage)).toEqual([]);
 });
 
+test('reading a long file shows its progress', async () => {
+  const renderFrame = jest.spyOn(global, 'requestAnimationFrame').mockImplementation(() => 0);
+  await chooseFile(CSV + '2026-03-20,78\n'.repeat(5000));
+  renderFrame.mock.lastCall[0]();
+  await advanceTime(50);
+  renderFrame.mockRestore();
+  expect(screen.getByRole('progressbar', { name: 'Reading your file' })).toHaveAccessibilityValue({
+    now: 20,
+  });
+});
+
 test('saving shows its progress', async () => {
   const { storage } = await chooseFile(CSV);
   const { setItem } = storage;

@@ -12,16 +12,24 @@ import {
 
 type NamedQuantity = { quantity: Quantity; unit: SourceUnit | null };
 
+const DERIVED_VALUE_PATTERN = /trend|average|goal|target/i;
+
 /** The meaning of a header row. The index of an absent role is -1. */
 export type Columns = {
   indexByRole: Record<ColumnRole, number>;
+  /** A column in stones is last, since it may be one half of a weight. */
   quantities: (NamedQuantity & { index: number })[];
+  /** A second column of the same name, as when two people or two tables are side by side. */
+  repeatedIndex: number;
   layout: Layout | undefined;
 };
 
-/** Reduces a name to its lower-case letters and digits, with any '%' last: '% Body_fat' is 'bodyfat%'. */
+/**
+ * Reduces a name to its lower-case letters and digits, with any '%' last: '% Body_fat' is 'bodyfat%'.
+ * The signs of a change or an average stay, so that 'Δ kg' and 'Ø Weight' match no column.
+ */
 function toLookupKey(text: string): string {
-  const words = text.toLowerCase().split(/[^a-z0-9]+/);
+  const words = text.toLowerCase().split(/[^\p{L}\d+±∆⌀∅]+/u);
   const name = words.filter((word) => !NEUTRAL_WORDS.includes(word)).join('');
   return text.includes('%') ? `${name}%` : name;
 }
@@ -45,9 +53,14 @@ export function findUnit(text: string): SourceUnit | undefined {
   return unitsByName.get(toLookupKey(text));
 }
 
+export function isDerivedValueName(text: string): boolean {
+  return DERIVED_VALUE_PATTERN.test(text);
+}
+
 /** Reads the name cell of a one-value-per-row file, which may end in a source: 'Weight (Google Fit)'. */
 export function findQuantity(text: string): NamedQuantity | undefined {
-  const nameWithoutSource = text.replace(/\((?!.*(trend|average|goal))[^()]*\)$/i, '');
+  if (isDerivedValueName(text)) return undefined;
+  const nameWithoutSource = text.replace(/\([^()]*\)$/, '');
   return (
     quantitiesByName.get(toLookupKey(text)) ?? quantitiesByName.get(toLookupKey(nameWithoutSource))
   );
@@ -57,20 +70,34 @@ function findColumnIndex(headerNames: readonly string[], candidates: readonly st
   return candidates.map((name) => headerNames.indexOf(name)).find((index) => index >= 0) ?? -1;
 }
 
+/** A date column may state its format: 'Date (dd/mm/yyyy)'. */
+function toBareName(cell: string): string {
+  return toLookupKey(cell.replace(/[([].*/, ''));
+}
+
+/** Tells whether `cells` are the header of any table with dates. */
+export function isHeaderRow(cells: readonly string[]): boolean {
+  const names = cells.map(toBareName);
+  const hasValue = names.some((name) => /^\d/.test(name));
+  return (
+    !hasValue && names.filter(Boolean).length > 1 && findColumnIndex(names, ROLE_NAMES.date) >= 0
+  );
+}
+
 /** Returns null unless `cells` name a date column and a measurement. `titles` are the cells above. */
 export function identifyColumns(
   cells: readonly string[],
   titles: readonly string[],
 ): Columns | null {
   const names = cells.map(toLookupKey);
-  // A date column may state its format: 'Date (dd/mm/yyyy)'.
-  const bareNames = cells.map((cell) => toLookupKey(cell.replace(/[([].*/, '')));
+  const bareNames = cells.map(toBareName);
   const dateIndex = findColumnIndex(bareNames, ROLE_NAMES.date);
   if (dateIndex < 0) return null;
 
   const layout = Object.values(LAYOUTS).find(
-    ({ signature, title }) =>
+    ({ signature, anyOf, title }) =>
       signature.every((name) => names.includes(name)) &&
+      (!anyOf || anyOf.some((name) => names.includes(name))) &&
       (!title || titles.map(toLookupKey).includes(title)),
   );
   const personNames = layout?.personColumn ? [layout.personColumn] : ROLE_NAMES.person;
@@ -86,6 +113,15 @@ export function identifyColumns(
     const isIgnored = layout?.ignoredColumns?.includes(name);
     return namedQuantity && !isIgnored ? { ...namedQuantity, index } : [];
   });
+  const indexes = quantities.map(({ index }) => index);
+  const repeatedIndex = names.findIndex((name, index) =>
+    bareNames[index] === bareNames[dateIndex]
+      ? index > Math.min(...indexes) && index > dateIndex && index < Math.max(...indexes)
+      : indexes.includes(index) && names.indexOf(name) < index,
+  );
+  quantities.sort((first, second) => Number(first.unit === 'st') - Number(second.unit === 'st'));
   const hasNamedAmounts = indexByRole.quantityName >= 0 && indexByRole.amount >= 0;
-  return quantities.length > 0 || hasNamedAmounts ? { indexByRole, quantities, layout } : null;
+  return quantities.length > 0 || hasNamedAmounts
+    ? { indexByRole, quantities, repeatedIndex, layout }
+    : null;
 }

@@ -14,6 +14,7 @@ export type SkipReason =
   | 'outOfRange'
   | 'extraCells'
   | 'otherPerson'
+  | 'otherTable'
   | 'repeatedReading'
   | 'filledInDay';
 

@@ -21,6 +21,7 @@ export const ROLE_NAMES: Record<ColumnRole, readonly string[]> = {
   date: [
     ...['date', 'datetime', 'dateandtime', 'datum', 'fecha', 'data', 'weighindate', 'entrydate'],
     ...['measurementdate', 'timeofmeasurement', 'measuredat', 'timestamp', 'day', 'when', 'time'],
+    ...['weekof', 'weekstarting', 'weekending'],
   ],
   person: ['familymembers', 'familymember', 'member', 'person', 'profile', 'user', 'name'],
   quantityName: ['metric', 'measurement', 'type'],
@@ -45,13 +46,13 @@ export const QUANTITY_COLUMNS: readonly QuantityColumn[] = [
   {
     quantity: 'weight',
     names: [
-      ...['weight', 'bodyweight', 'bodymass', 'weighin', 'wt'],
+      ...['weight', 'bodyweight', 'bodymass', 'weightbodymass', 'weighin', 'wt'],
       ...['recorded', 'recordedweight', 'weightrecorded', 'gewicht', 'poids', 'peso'],
     ],
     units: [...MASS_UNITS, null],
   },
   // A header that is only a unit, such as 'Pounds'.
-  { quantity: 'weight', names: [''], units: ['kg', 'lb'] },
+  { quantity: 'weight', names: [''], units: ['kg', 'lb', 'st'] },
   {
     quantity: 'waist',
     names: ['waist', 'waistsize', 'waistcircumference', 'waistmeasurement'],
@@ -82,6 +83,8 @@ export const QUANTITY_COLUMNS: readonly QuantityColumn[] = [
 export type Layout = {
   /** The column names that identify the layout. */
   signature: readonly string[];
+  /** Further column names, of which the layout has at least one. */
+  anyOf?: readonly string[];
   /** A title above the header that the layout also requires. */
   title?: string;
   massUnit?: 'kg';
@@ -102,5 +105,14 @@ export const LAYOUTS: Record<string, Layout> = {
     fillsMissingDays: true,
   },
   zepp: { signature: ['fatrate', 'musclerate'], massUnit: 'kg', personColumn: 'height' },
-  foodDiary: { signature: ['carbs', 'fat'], ignoredColumns: ['fat'] },
+  foodDiary: {
+    signature: ['fat'],
+    anyOf: ['carbs', 'carbsg', 'carbohydrates', 'carbohydratesg', 'proteing'],
+    ignoredColumns: ['fat'],
+  },
+  calorieDiary: { signature: ['calories', 'protein', 'fat'], ignoredColumns: ['fat'] },
+  liftingLog: {
+    signature: ['reps'],
+    ignoredColumns: ['weight', 'weightkg', 'weightlb', 'weightlbs', 'kg', 'lb', 'lbs'],
+  },
 };

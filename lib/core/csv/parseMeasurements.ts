@@ -1,4 +1,4 @@
-import { type DateOrder, hasTimeOfDay, inferDateOrder } from './dateCells';
+import { type DateOrder, inferDateOrder } from './dateCells';
 import { checkFileText } from './fileChecks';
 import {
   createRejection,
@@ -7,7 +7,7 @@ import {
   type ImportRejection,
   type ImportResult,
   type SkippedRow,
-  type SkipReason,
+  truncateCellText,
 } from './importResult';
 import {
   findDateOrderQuestion,
@@ -15,11 +15,14 @@ import {
   findUnitQuestion,
   isSameName,
 } from './questions';
-import { parseSourceRows, type SourceRow } from './sourceRows';
+import { createRepeatDetector } from './repeatedRows';
+import { type DatedRow, hasShortYearFirst, resolveDates } from './rowDates';
+import { parseSourceRows } from './sourceRows';
+import { type Steps, visitInSteps } from './steps';
 import { getCellText, readTable, type Table, type TableRow } from './table';
 import { convertAmount } from './valueCells';
 
-import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { LocalDate } from '@/lib/core/model/localDate';
 import { isInMetricRange, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 
@@ -30,7 +33,11 @@ export type ImportAnswers = {
   profileName?: string;
 };
 
-type DatedRow = SourceRow & { date: LocalDate };
+type ImportOptions = ImportAnswers & { today: LocalDate };
+
+/** The progress at the start and the end of each pass over the rows. */
+const PARSE_PROGRESS = [0.2, 0.7] as const;
+const CONVERT_PROGRESS = [0.8, 1] as const;
 
 function selectProfileRows(table: Table, profileName: string, skippedRows: SkippedRow[]) {
   const rows: TableRow[] = [];
@@ -40,47 +47,6 @@ function selectProfileRows(table: Table, profileName: string, skippedRows: Skipp
     else skippedRows.push({ rowNumber: row.rowNumber, reason: 'otherPerson', cellText });
   }
   return rows;
-}
-
-/** Returns the rows whose date is valid and not after `today`, in date order. */
-function resolveDates(
-  rows: readonly SourceRow[],
-  dateOrder: DateOrder | undefined,
-  today: LocalDate,
-  skippedRows: SkippedRow[],
-): DatedRow[] {
-  const datedRows: DatedRow[] = [];
-  for (const row of rows) {
-    const date = dateOrder ? row.dates[dateOrder] : (row.dates.dayFirst ?? row.dates.monthFirst);
-    if (date && date <= today) {
-      datedRows.push({ ...row, date });
-    } else {
-      const reason = date ? 'futureDate' : 'invalidDate';
-      skippedRows.push({ rowNumber: row.rowNumber, reason, cellText: row.dateText });
-    }
-  }
-  return datedRows.sort((first, second) =>
-    first.date === second.date ? 0 : first.date < second.date ? -1 : 1,
-  );
-}
-
-/** Drops a reading that is listed again with the same timestamp, and days that were filled in. */
-function dropRepeatedRows(rows: readonly DatedRow[], table: Table, skippedRows: SkippedRow[]) {
-  const timestampedKeys = new Set<string>();
-  let previous = { date: '', values: '' };
-  return rows.filter(({ rowNumber, date, dateText, readings }) => {
-    const values = readings.map(({ quantity, number }) => `${quantity}=${number}`).join();
-    const key = `${dateText} ${values}`;
-    let reason: SkipReason | undefined;
-    if (timestampedKeys.has(key)) reason = 'repeatedReading';
-    if (table.layout?.fillsMissingDays && values === previous.values) {
-      if (toDayNumber(date) === toDayNumber(previous.date) + 1) reason = 'filledInDay';
-    }
-    if (hasTimeOfDay(dateText)) timestampedKeys.add(key);
-    previous = { date, values };
-    if (reason) skippedRows.push({ rowNumber, reason, cellText: dateText });
-    return !reason;
-  });
 }
 
 function convertRow(row: DatedRow, defaultSystem: WeightUnit, skippedRows: SkippedRow[]) {
@@ -95,8 +61,9 @@ function convertRow(row: DatedRow, defaultSystem: WeightUnit, skippedRows: Skipp
     else if (isInMetricRange(quantity, value)) measurements.push({ date, metric: quantity, value });
     else skippedRows.push({ rowNumber, reason: 'outOfRange', cellText });
   }
+  if (!fatMassKg) return measurements;
   const weight = measurements.find(({ metric }) => metric === 'weight');
-  if (fatMassKg && weight && !readings.some(({ quantity }) => quantity === 'bodyFat')) {
+  if (weight && !readings.some(({ quantity }) => quantity === 'bodyFat')) {
     const value = (fatMassKg / weight.value) * 100;
     if (isInMetricRange('bodyFat', value)) measurements.push({ date, metric: 'bodyFat', value });
     else skippedRows.push({ rowNumber, reason: 'outOfRange', cellText: `${value.toFixed(1)}%` });
@@ -115,14 +82,14 @@ function rejectEmptyResult(skippedRows: readonly SkippedRow[]): ImportRejection 
   );
 }
 
-/** Reads measurements from CSV `text`. An ambiguous unit, date order or person is a question. */
-export function parseMeasurementCsv(
+/** Does the work of `parseMeasurementCsv`, and yields its progress on a long file. */
+export function* parseMeasurementCsvInSteps(
   text: string,
-  options: ImportAnswers & { today: LocalDate },
-): ImportResult {
+  options: ImportOptions,
+): Steps<ImportResult> {
   const table = checkFileText(text) ?? readTable(text);
   if ('status' in table) return table;
-  const skippedRows: SkippedRow[] = [];
+  const skippedRows = [...table.skippedRows];
 
   let tableRows = table.rows;
   const profileQuestion = findProfileQuestion(table);
@@ -133,8 +100,12 @@ export function parseMeasurementCsv(
     tableRows = selectProfileRows(table, profileName, skippedRows);
   }
 
-  const sourceRows = parseSourceRows(tableRows, table, skippedRows);
+  const sourceRows = yield* parseSourceRows(tableRows, table, skippedRows, PARSE_PROGRESS);
   const rowsWithDate = sourceRows.filter(({ dates }) => dates.dayFirst ?? dates.monthFirst);
+  if (rowsWithDate[0] && hasShortYearFirst(rowsWithDate, options.today)) {
+    const dateText = truncateCellText(rowsWithDate[0].dateText);
+    return createRejection(t('transfer.rejected.shortYearFirst', { dateText }));
+  }
   const dateOrder = inferDateOrder(rowsWithDate.map(({ dates }) => dates)) ?? options.dateOrder;
   const question =
     (options.weightUnit ? null : findUnitQuestion(rowsWithDate)) ??
@@ -142,11 +113,24 @@ export function parseMeasurementCsv(
   if (question) return question;
 
   const datedRows = resolveDates(sourceRows, dateOrder, options.today, skippedRows);
-  const measurements = dropRepeatedRows(datedRows, table, skippedRows).flatMap((row) =>
-    // Without an answer, every mass and length has its own unit and the default is not used.
-    convertRow(row, options.weightUnit ?? 'kg', skippedRows),
-  );
+  const detectRepeat = createRepeatDetector(table.layout);
+  // Without an answer, every mass and length has its own unit and the default is not used.
+  const defaultSystem = options.weightUnit ?? 'kg';
+  const measurements: ImportedMeasurement[] = [];
+  yield* visitInSteps(datedRows, CONVERT_PROGRESS, (row) => {
+    const reason = detectRepeat(row);
+    if (reason) skippedRows.push({ rowNumber: row.rowNumber, reason, cellText: row.dateText });
+    else measurements.push(...convertRow(row, defaultSystem, skippedRows));
+  });
   skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
   if (measurements.length === 0) return rejectEmptyResult(skippedRows);
   return { status: 'parsed', measurements, skippedRows };
+}
+
+/** Reads measurements from CSV `text`. An ambiguous unit, date order or person is a question. */
+export function parseMeasurementCsv(text: string, options: ImportOptions): ImportResult {
+  const steps = parseMeasurementCsvInSteps(text, options);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -1,6 +1,6 @@
 import { isAmbiguousDate } from './dateCells';
 import type { ImportQuestion } from './importResult';
-import type { SourceRow } from './sourceRows';
+import type { Reading, SourceRow } from './sourceRows';
 import { getCellText, type Table } from './table';
 import { getDimension } from './valueCells';
 
@@ -11,6 +11,7 @@ export function isSameName(first: string, second: string): boolean {
 /** Returns null when the table names at most one person. */
 export function findProfileQuestion(table: Table) {
   const columnIndex = table.indexByRole.person;
+  if (columnIndex < 0) return null;
   const namesByKey = new Map<string, string>();
   for (const row of table.rows) {
     const name = getCellText(row, columnIndex);
@@ -27,9 +28,11 @@ export function findProfileQuestion(table: Table) {
 
 /** Returns null when every mass and length has a unit. */
 export function findUnitQuestion(rows: readonly SourceRow[]): ImportQuestion | null {
-  const readings = rows.flatMap((row) =>
-    row.readings.filter(({ quantity, unit }) => !unit && getDimension(quantity)),
-  );
+  const readings: Reading[] = [];
+  const collectReading = (reading: Reading): void => {
+    if (!reading.unit && getDimension(reading.quantity)) readings.push(reading);
+  };
+  for (const row of rows) row.readings.forEach(collectReading);
   const mass = readings.find(({ quantity }) => getDimension(quantity) === 'mass');
   const length = readings.find(({ quantity }) => getDimension(quantity) === 'length');
   const sample = readings.find(({ quantity }) => quantity === 'weight') ?? mass ?? length;

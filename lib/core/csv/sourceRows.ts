@@ -1,9 +1,12 @@
-import { findQuantity, findUnit } from './columns';
+import { findQuantity, findUnit, isDerivedValueName } from './columns';
 import { type DateCandidates, isTimeOnly, parseDateCell } from './dateCells';
 import type { SkippedRow } from './importResult';
 import type { Quantity, SourceUnit } from './layouts';
+import { type Steps, visitInSteps } from './steps';
 import { getCellText, type Table, type TableRow } from './table';
-import { type Amount, getDimension, parseAmount } from './valueCells';
+import { type Amount, getDimension, parseAmount, POUNDS_PER_STONE } from './valueCells';
+
+import { parseDecimal } from '@/lib/core/model/decimal';
 
 export type Reading = Amount & { quantity: Quantity; cellText: string };
 
@@ -24,18 +27,29 @@ function hasExtraCells({ cells }: TableRow, columnCount: number): boolean {
   return hasSplitDecimal || cells.slice(columnCount).some((cell) => cell.trim() !== '');
 }
 
-/** Returns null when the row's unit cell names an unknown unit for a mass or a length. */
+/** Joins a column of stones and one of the remaining pounds into one weight. */
+function joinStoneCells(cells: ValueCell[]): ValueCell[] {
+  const stones = cells.at(-1);
+  if (stones?.unit !== 'st' || !/^\d+$/.test(stones.cellText)) return cells;
+  const pounds = cells.find(({ quantity, unit }) => quantity === 'weight' && unit === 'lb');
+  if (!pounds || (parseDecimal(pounds.cellText) ?? Infinity) >= POUNDS_PER_STONE) return cells;
+  return [{ ...stones, cellText: `${stones.cellText} st ${pounds.cellText} lb` }, ...cells];
+}
+
+/** Returns the cells that are not empty, or null when the unit of a mass or a length is unknown. */
 function listValueCells(row: TableRow, { indexByRole, quantities }: Table): ValueCell[] | null {
+  const nameText = getCellText(row, indexByRole.quantityName);
+  if (nameText && isDerivedValueName(nameText)) return [];
   const unitText = getCellText(row, indexByRole.unit);
   const rowUnit = unitText ? findUnit(unitText) : undefined;
-  const cells = quantities.map(({ quantity, unit, index }) => ({
-    quantity,
-    cellText: getCellText(row, index),
-    unit: unit ?? (quantity === 'weight' ? rowUnit : undefined),
-  }));
-  const nameText = getCellText(row, indexByRole.quantityName);
+  const cells: ValueCell[] = [];
+  for (const { quantity, unit, index } of quantities) {
+    const cellText = getCellText(row, index);
+    if (cellText === '') continue;
+    cells.push({ quantity, cellText, unit: unit ?? (quantity === 'weight' ? rowUnit : undefined) });
+  }
   const named = nameText && indexByRole.amount >= 0 ? findQuantity(nameText) : undefined;
-  if (!named) return cells;
+  if (!named) return joinStoneCells(cells);
   if (unitText && !rowUnit && getDimension(named.quantity)) return null;
   const cellText = getCellText(row, indexByRole.amount);
   return [
@@ -55,48 +69,51 @@ function parseReadings(row: TableRow, table: Table, skippedRows: SkippedRow[]): 
   }
   const readings: Reading[] = [];
   for (const { quantity, cellText, unit } of valueCells) {
-    if (cellText === '' || readings.some((reading) => reading.quantity === quantity)) continue;
+    if (readings.some((reading) => reading.quantity === quantity)) continue;
     const amount = parseAmount(cellText, unit);
     if (amount === 'invalid') skippedRows.push({ rowNumber, reason: 'invalidNumber', cellText });
     else if (amount !== 'missing')
       readings.push({ number: amount.number, unit: amount.unit, quantity, cellText });
   }
-  const massUnit = readings.find(({ quantity }) => quantity === 'weight')?.unit ?? table.massUnit;
   for (const reading of readings) {
-    if (getDimension(reading.quantity) === 'mass') reading.unit ??= massUnit;
+    if (reading.unit || getDimension(reading.quantity) !== 'mass') continue;
+    reading.unit = readings.find(({ quantity }) => quantity === 'weight')?.unit ?? table.massUnit;
   }
   return readings;
 }
 
 /** Returns the rows that have a reading, and appends the others to `skippedRows`. */
-export function parseSourceRows(
+export function* parseSourceRows(
   rows: readonly TableRow[],
   table: Table,
   skippedRows: SkippedRow[],
-): SourceRow[] {
+  progressRange: readonly [number, number],
+): Steps<SourceRow[]> {
   const sourceRows: SourceRow[] = [];
   // Garmin writes the date on a row of its own, above rows that have only a time.
   let headingDateText = '';
-  for (const row of rows) {
+  yield* visitInSteps(rows, progressRange, (row) => {
     const { rowNumber, cells } = row;
     const cellText = getCellText(row, table.indexByRole.date);
+    const hasTimeOnly = isTimeOnly(cellText);
+    if (cellText && !hasTimeOnly) headingDateText = cellText;
     if (hasExtraCells(row, table.headerCells.length)) {
       skippedRows.push({ rowNumber, reason: 'extraCells', cellText: cells.join(',') });
-      continue;
+      return;
     }
     const previousSkipCount = skippedRows.length;
     const readings = parseReadings(row, table, skippedRows);
-    const hasTimeOnly = isTimeOnly(cellText);
     if (readings.length > 0) {
       const dateText = hasTimeOnly ? `${headingDateText} ${cellText}`.trim() : cellText;
       sourceRows.push({ rowNumber, dateText, dates: parseDateCell(dateText), readings });
-    } else if (cellText && !hasTimeOnly && cells.join('').trim() === cellText) {
-      headingDateText = cellText;
-    } else if (skippedRows.length === previousSkipCount) {
+      return;
+    }
+    const isDateHeading = cellText && !hasTimeOnly && cells.join('').trim() === cellText;
+    if (!isDateHeading && skippedRows.length === previousSkipCount) {
       const nameText = getCellText(row, table.indexByRole.quantityName);
       const reason = nameText && !findQuantity(nameText) ? 'otherMeasurement' : 'noValue';
       skippedRows.push({ rowNumber, reason, cellText: nameText });
     }
-  }
+  });
   return sourceRows;
 }

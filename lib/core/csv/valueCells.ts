@@ -10,7 +10,7 @@ export type Amount = { number: number; unit: SourceUnit | undefined };
 const MISSING_PATTERN = /^([-–—?.\s]*|#?n\/?a|null|nan|none)$/i;
 const AMOUNT_PATTERN = /^([\d.,]*\d(?:\s\d{3})?)\s*([a-z%"”][a-z%.\s]*)?$/i;
 const STONE_PATTERN = /^(\d+)\s*st(?:ones?)?\s*(?:(\d[\d.,]*)\s*(?:lbs?)?)?$/i;
-const POUNDS_PER_STONE = 14;
+export const POUNDS_PER_STONE = 14;
 
 const UNIT_SYSTEMS: Record<'mass' | 'length', Partial<Record<SourceUnit, WeightUnit>>> = {
   mass: { kg: 'kg', lb: 'lb' },
@@ -27,6 +27,10 @@ export function parseAmount(
   text: string,
   columnUnit: SourceUnit | undefined,
 ): Amount | 'missing' | 'invalid' {
+  // Most cells are a bare number. One in grams may have a thousands separator.
+  const bareNumber = columnUnit === 'g' ? null : parseDecimal(text);
+  if (bareNumber) return { number: bareNumber, unit: columnUnit };
+
   const stoneMatch = STONE_PATTERN.exec(text);
   if (stoneMatch) {
     const pounds = parseDecimal(stoneMatch[2] ?? '0');

@@ -62,9 +62,8 @@ export const transfer = {
     saveFailed: 'The import stopped',
   },
   progress: {
-    reading: 'Reading your file',
-    savingTitle: 'Importing',
-    savingHelp: 'Keep Evenkeel open until this finishes.',
+    reading: { title: 'Reading your file', help: 'Nothing is saved yet.' },
+    saving: { title: 'Importing', help: 'Keep Evenkeel open until this finishes.' },
   },
   done: {
     title_one: '{{count}} measurement added',
@@ -116,6 +115,10 @@ export const transfer = {
       'No row names a date column and a measurement column. The file starts with “{{firstLine}}”. Add headings such as “Date” and “Weight (kg)” above your numbers.',
     unclosedQuote:
       'Row {{rowNumber}} has a quotation mark without a partner, so the rows after it can’t be told apart. Remove it and try again.',
+    repeatedColumn:
+      'More than one column is named “{{name}}”. Keep one table with only your own measurements, then export it again.',
+    shortYearFirst:
+      'Dates such as “{{dateText}}” may start with the year or with the day. Write the year in full, like 2026-03-14, and try again.',
     noValues: 'This file has the right headings but no measurements below them.',
     allSkipped: 'No row could be imported. {{row}}. {{help}}',
     unreadable: 'This file could not be opened. If it is in iCloud, download it first.',
@@ -135,6 +138,7 @@ export const transfer = {
       outOfRange: 'Outside the possible range',
       extraCells: 'More cells than headings',
       otherPerson: 'Someone else’s',
+      otherTable: 'In another table',
       repeatedReading: 'Listed twice',
       filledInDay: 'Filled in by Fitbit',
     },
@@ -148,6 +152,7 @@ export const transfer = {
       outOfRange: 'The value is too low or too high for its unit. Check the unit.',
       extraCells: 'A comma inside a value splits it in two. Put it in quotes or use a point.',
       otherPerson: 'These rows belong to another person in the file.',
+      otherTable: 'These rows are below different headings. Import them as a file of their own.',
       repeatedReading: 'The same reading appears earlier with the same time.',
       filledInDay: 'Fitbit repeats your last weight on days without a weigh-in.',
     },

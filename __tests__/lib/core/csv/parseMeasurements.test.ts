@@ -23,6 +23,8 @@ test.each([
   ['grouped grams', 'Date,Weight (g)\n2026-03-02,"78,400"\n2026-03-14,78\u00A0100'],
   ['a weekday column', 'Day,Date,Weight in kg\nMon,2026-03-02,78.4\nSat,2026-03-14,78.1'],
   ['a NUL character in a note', 'Date,Kg,Note\n2026-03-02,78.4,a\0b\n2026-03-14,78.1,'],
+  ['a header above each month', `${HEADER}2026-03-02,78.4\nLater\n${HEADER}2026-03-14,78.1`],
+  ['a weekly sheet', CLEAN_CSV.replace('Date', 'Week of')],
   ['a summary row', `${CLEAN_CSV}Average,78.25`],
 ])('%s give the result of the clean file', (_name, text) => {
   expect(listMeasurements(text)).toEqual(listMeasurements(CLEAN_CSV));
@@ -42,6 +44,10 @@ describe('dates', () => {
     '2026-03-14T00:00:00.000Z',
     '2026-03-15T02:00:00Z',
     '46095',
+    '3/14/2026 7am',
+    '2026-03-14 07:00 EST',
+    '2026-03-14T07:00:00+01',
+    'Sat Mar 14 2026 07:00:00 GMT+0100 (CET)',
   ])('%s is 14 March in Los Angeles', (dateText) => {
     setTimeZone('America/Los_Angeles');
     expect(listMeasurements(`${HEADER}"${dateText}",78`)).toEqual(['2026-03-14 weight 78']);
@@ -53,6 +59,16 @@ describe('dates', () => {
       dayFirst: '2026-03-02',
       monthFirst: '2026-02-03',
     });
+  });
+
+  test('weights on the first of each month keep their two-digit year last', () => {
+    const text = `${HEADER}01/01/24,78\n01/02/26,77`;
+    expect(listMeasurements(text, { dateOrder: 'dayFirst' })[1]).toBe('2026-02-01 weight 77');
+  });
+
+  test('a time belongs to the nearest date above it', () => {
+    const text = `${HEADER}2026-03-01\n2026-03-02,--\n7:12 AM,78`;
+    expect(listMeasurements(text)).toEqual(['2026-03-02 weight 78']);
   });
 
   test('the answer settles the order', () => {
@@ -99,6 +115,39 @@ describe('units', () => {
   });
 });
 
+test.each([
+  ['Stone,Pounds', '12,4'],
+  ['St,Lbs,Kg', '12,4,78'],
+  ['Weight (st),Weight (lb)', '12.3,172'],
+])('the columns "%s" give one weight', (names, cells) => {
+  expect(listMeasurements(`Date,${names}\n2026-03-02,${cells}`)).toEqual([
+    '2026-03-02 weight 78.02',
+  ]);
+});
+
+test.each(['Δ kg', '+/- kg', 'Ø Gewicht (kg)', '目標 (kg)'])('"%s" is not the weight', (name) => {
+  expect(listMeasurements(`Date,${name},Weight (kg)\n2026-03-02,40,78`)).toEqual([
+    '2026-03-02 weight 78',
+  ]);
+});
+
+test.each(['Calories,Protein', 'Calories,Carbohydrates (g)'])(
+  'fat beside "%s" is not body fat',
+  (names) => {
+    expect(listMeasurements(`Date,Kg,${names},Fat\n2026-03-02,78,1800,120,55`)).toHaveLength(1);
+  },
+);
+
+test('a row whose type is a goal is not a weight', () => {
+  const text = 'Date,Type,Weight (kg)\n2026-03-02,Goal,70\n2026-03-02,Actual,78';
+  expect(listMeasurements(text)).toEqual(['2026-03-02 weight 78']);
+});
+
+test.each(['Waist (cm)', 'Weight (lb)'])('a later table of "%s" is skipped', (name) => {
+  const { skippedRows } = parseValidCsv(`${CLEAN_CSV}Date,${name}\n2026-03-20,90`);
+  expect(skippedRows).toMatchObject([{ rowNumber: 5, reason: 'otherTable' }]);
+});
+
 test.each(['0', '0.0', '--', 'null', 'N/A', ''])('"%s" is a missing value', (cell) => {
   const result = parseValidCsv(`Date,Weight (kg),Body fat\n2026-03-02,78,${cell}`);
   expect(result).toMatchObject({ measurements: [{ metric: 'weight' }], skippedRows: [] });
@@ -125,6 +174,14 @@ test.each([
   ['no header', '2026-03-02,78.4', /“2026-03-02,78.4”.*“Date”/],
   ['only a trend column', 'Date,Weight trend\n2026-03-02,78.4', /measurement column/],
   ['only other measurements', 'Date,Metric,Amount\n2026-03-02,Pulse,60', /“Pulse”.*tracks/],
+  ['a lifting log', 'Date,Weight (kg),Reps\n2026-03-02,80,5', /measurement column/],
+  ['two people side by side', 'Date,Kg,Kg\n2026-03-02,,61', /More than one.*“Kg”/],
+  [
+    'two tables side by side',
+    'Date,Kg,Date,Waist\n2026-03-02,78,2026-04-02,88',
+    /More than one.*“Date”/,
+  ],
+  ['a two-digit year first', `${HEADER}26-03-14,78\n26-03-15,78`, /“26-03-14”.*year in full/],
   ['only a header', HEADER, /no measurements/],
   ['an unclosed quote', `${HEADER}2026-03-02,"78.4\n2026-03-03,78`, /Row 2.*quotation mark/],
   ['unquoted decimal commas', 'Date,Weight (kg),Note\n2026-03-02,78,4,', /Row 2.*comma/],
