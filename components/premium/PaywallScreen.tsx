@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { AppButton, IconButton, TextButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
 
 const MANAGE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
@@ -63,7 +64,10 @@ function SubscriptionOffer() {
   const isPending = pendingTransaction !== null;
   const hasArtwork = useWindowDimensions().height >= MIN_ARTWORK_SCREEN_HEIGHT && !problem;
 
-  const footer = (
+  // With large text, fixed actions would leave no room for the plans and the renewal terms.
+  const isLargeText = useIsLargeText();
+
+  const actions = (
     <Column gap="md">
       {problem && (
         <Notice
@@ -95,7 +99,11 @@ function SubscriptionOffer() {
     </Column>
   );
   return (
-    <StackPage title={t('premium.title')} subtitle={t('premium.alwaysFree')} footer={footer}>
+    <StackPage
+      title={t('premium.title')}
+      subtitle={t('premium.alwaysFree')}
+      footer={!isLargeText && actions}
+    >
       <Column gap="lg">
         {hasArtwork && <PremiumArtwork />}
         <FeatureList />
@@ -111,6 +119,7 @@ function SubscriptionOffer() {
             {t('premium.renewalTerms', { price: formatPrice(product) })}
           </AppText>
         )}
+        {isLargeText && actions}
       </Column>
     </StackPage>
   );

@@ -7,9 +7,14 @@ import { type DailySeries, getMetricSeries, sliceSeries } from '@/lib/core/insig
 import { calculateMean, calculateWeeklySlope } from '@/lib/core/insights/statistics';
 import { getZoneValue, type Zone } from '@/lib/core/insights/zone';
 import { listDailyZones, listZoneTargets } from '@/lib/core/insights/zoneHistory';
-import { fromDayNumber, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
 import {
-  type ActivityLog,
+  countDaysBetween,
+  fromDayNumber,
+  type LocalDate,
+  toDayNumber,
+  toLocalDate,
+} from '@/lib/core/model/localDate';
+import {
   type CheckIn,
   type Collections,
   type FoodNoiseLog,
@@ -24,7 +29,7 @@ export type ReportData = ReturnType<typeof buildReportData>;
 
 /** Over fewer days, a slope mostly shows day-to-day fluctuation. */
 const MIN_SLOPE_SPAN_DAYS = 14;
-/** The halves of a shorter range are too short to compare. */
+/** The halves of a shorter span of logs are too short to compare. */
 const MIN_COMPARISON_DAYS = 14;
 const TOP_TRIGGER_COUNT = 3;
 
@@ -74,7 +79,8 @@ function summarizeFoodNoise(collections: Collections, { startDate, endDate }: Da
   const logs = sliceByDate(collections.foodNoiseLogs, startDate, endDate);
   const meanIntensity = calculateMeanIntensity(logs);
   if (meanIntensity === null) return null;
-  const [firstDay, lastDay] = [toDayNumber(startDate), toDayNumber(endDate)];
+  const firstDay = toDayNumber(logs[0]?.date ?? startDate);
+  const lastDay = toDayNumber(logs.at(-1)?.date ?? endDate);
   const middleDate = fromDayNumber(Math.floor((firstDay + lastDay) / 2));
   const firstHalf = calculateMeanIntensity(logs.filter(({ date }) => date <= middleDate));
   const secondHalf = calculateMeanIntensity(logs.filter(({ date }) => date > middleDate));
@@ -99,8 +105,17 @@ function summarizeCheckIns(checkIns: readonly CheckIn[]) {
   return checkIns.length === 0 ? null : { dayCount: checkIns.length, means };
 }
 
-function summarizeActivity(activities: readonly ActivityLog[], dayCount: number) {
-  if (activities.length === 0) return null;
+function summarizeActivity(
+  { activities: history }: Collections,
+  profile: Profile,
+  { startDate, endDate }: DateRange,
+) {
+  const activities = sliceByDate(history, startDate, endDate);
+  if (!activities[0]) return null;
+  // The days before the user joined have no log, and would lower the average.
+  const joinDate = toLocalDate(profile.createdAt);
+  const firstDate = joinDate < activities[0].date ? joinDate : activities[0].date;
+  const dayCount = countDaysBetween(firstDate > startDate ? firstDate : startDate, endDate) + 1;
   const walkCount = activities.filter(({ type }) => type === 'walk').length;
   return {
     walkCount,
@@ -131,6 +146,8 @@ export function buildReportData(collections: Collections, profile: Profile, rang
     profile,
     phase: findEffectiveEntry(collections.phases, endDate),
     goal: findEffectiveEntry(collections.goals, endDate),
+    firstGoal: findEffectiveEntry(collections.goals, startDate),
+    previousPhase: collections.phases.filter(({ date }) => date <= endDate).at(-2),
     phaseChanges: listChanges(collections.phases, range),
     goalChanges: listChanges(collections.goals, range),
     weightSeries,
@@ -144,6 +161,6 @@ export function buildReportData(collections: Collections, profile: Profile, rang
     otherMetrics: summarizeOtherMetrics(collections, firstDay, lastDay),
     foodNoise: summarizeFoodNoise(collections, range),
     checkIns: summarizeCheckIns(sliceByDate(collections.checkIns, startDate, endDate)),
-    activity: summarizeActivity(sliceByDate(collections.activities, startDate, endDate), dayCount),
+    activity: summarizeActivity(collections, profile, range),
   };
 }

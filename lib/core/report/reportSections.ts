@@ -50,7 +50,13 @@ function renderChartSection(report: ReportData): Markup {
   return renderWeightChart(report, report.weight);
 }
 
-function renderZoneDays({ zoneDays, dayCount, goal, profile: { unit } }: ReportData): Markup {
+function renderZoneDays({
+  zoneDays,
+  dayCount,
+  goal,
+  phase,
+  profile: { unit },
+}: ReportData): Markup {
   if (!goal || zoneDays.none === dayCount) return renderNote(t('report.empty.weight'));
   const figures = (['green', 'yellow', 'red', 'none'] as const).map((zone) => ({
     label: zone === 'none' ? t('report.zones.none') : t(`common.zone.${zone}`),
@@ -64,7 +70,7 @@ function renderZoneDays({ zoneDays, dayCount, goal, profile: { unit } }: ReportD
     min: formatDisplayValue('weight', greenMin, unit),
     max: formatMeasurement('weight', greenMax, unit),
   });
-  return markup`${renderFigures(figures)}${renderNote(definition)}`;
+  return markup`${renderFigures(figures)}${renderNote(phase?.phase === 'starting' ? `${t('report.zones.starting')} ${definition}` : definition)}`;
 }
 
 function renderOtherMeasurements({ otherMetrics, profile: { unit } }: ReportData): Markup {
@@ -102,7 +108,7 @@ function renderFoodNoise({ foodNoise }: ReportData): Markup {
     },
     {
       label: t('report.foodNoise.logs'),
-      value: String(logCount),
+      value: logCount.toLocaleString('en-US'),
       detail: t('report.onDays', { count: dayCount }),
     },
   ];

@@ -1,6 +1,7 @@
 import type { DateRange, ReportData } from './reportData';
 
 import type { AlertEpisode } from '@/lib/core/insights/alerts';
+import { countDaysBetween } from '@/lib/core/model/localDate';
 import type { Profile } from '@/lib/core/model/records';
 import {
   appendUnitSymbol,
@@ -16,6 +17,8 @@ export type SummaryFigure = { label: string; value: string; detail: string };
 export type SummaryFact = { label: string; lines: string[] };
 
 const RATE_FRACTION_DIGITS = 2;
+/** More lines would push the first page's disclaimer onto a page of its own. */
+const MAX_ALERT_COUNT = 4;
 
 /** Formats a difference with its sign: '+0.4 kg', '−1.2 lb'. One that rounds to zero has none. */
 export function formatSignedChange(
@@ -75,14 +78,12 @@ function describeMedication(profile: Profile): string {
     .join(', ');
 }
 
-function describePhases({ phase, phaseChanges }: ReportData): string[] {
-  if (!phase) return [t('report.summary.notRecorded')];
-  return (phaseChanges.length > 0 ? phaseChanges : [phase]).map((entry) =>
-    t('report.summary.valueFrom', {
-      value: t(`common.phase.${entry.phase}`),
-      date: formatFullDate(entry.date),
-    }),
-  );
+function describePhase({ phase, previousPhase, phaseChanges }: ReportData): string {
+  if (!phase) return t('report.summary.notRecorded');
+  const texts = { value: t(`common.phase.${phase.phase}`), date: formatFullDate(phase.date) };
+  if (!previousPhase || phaseChanges.length === 0) return t('report.summary.valueFrom', texts);
+  const previous = t(`common.phase.${previousPhase.phase}`).toLowerCase();
+  return t('report.summary.changedValue', { ...texts, previous });
 }
 
 function describeStartingWeight({ profile: { startingWeightKg, unit }, weight }: ReportData) {
@@ -97,15 +98,12 @@ function describeStartingWeight({ profile: { startingWeightKg, unit }, weight }:
   });
 }
 
-function describeGoals({ goal, goalChanges, profile: { unit } }: ReportData): string[] {
-  if (!goal) return [t('report.summary.notRecorded')];
-  if (goalChanges.length === 0) return [formatMeasurement('weight', goal.weightKg, unit)];
-  return goalChanges.map(({ weightKg, date }) =>
-    t('report.summary.valueFrom', {
-      value: formatMeasurement('weight', weightKg, unit),
-      date: formatFullDate(date),
-    }),
-  );
+function describeGoal({ goal, firstGoal, profile: { unit } }: ReportData): string {
+  if (!goal) return t('report.summary.notRecorded');
+  const value = formatMeasurement('weight', goal.weightKg, unit);
+  if (!firstGoal || firstGoal.weightKg === goal.weightKg) return value;
+  const previous = formatMeasurement('weight', firstGoal.weightKg, unit);
+  return t('report.summary.changedValue', { value, date: formatFullDate(goal.date), previous });
 }
 
 function describeEpisode(episode: AlertEpisode, unit: WeightUnit): string {
@@ -121,11 +119,23 @@ function describeEpisode(episode: AlertEpisode, unit: WeightUnit): string {
   });
 }
 
+/** Lists the open episodes first, then the most recent. */
+function describeEpisodes(episodes: readonly AlertEpisode[], unit: WeightUnit): string[] {
+  const lines = [...episodes]
+    .sort(
+      (first, second) =>
+        Number(Boolean(first.resolvedDate)) - Number(Boolean(second.resolvedDate)) ||
+        countDaysBetween(first.confirmedDate, second.confirmedDate),
+    )
+    .slice(0, MAX_ALERT_COUNT)
+    .map((episode) => describeEpisode(episode, unit));
+  const count = episodes.length - lines.length;
+  return count > 0 ? [...lines, t('report.summary.moreEpisodes', { count })] : lines;
+}
+
 function describeAlerts({ alertEpisodes, profile, weight }: ReportData): string[] {
   if (!alertEpisodes) return [t('report.summary.alertsPaused')];
-  if (alertEpisodes.length > 0) {
-    return alertEpisodes.map((episode) => describeEpisode(episode, profile.unit));
-  }
+  if (alertEpisodes.length > 0) return describeEpisodes(alertEpisodes, profile.unit);
   const hasTrend = weight !== null && weight.weeklySlopeKg !== null;
   return [t(hasTrend ? 'report.summary.noAlerts' : 'report.summary.noAlertData')];
 }
@@ -133,10 +143,10 @@ function describeAlerts({ alertEpisodes, profile, weight }: ReportData): string[
 /** The screen and the PDF both show these lines. */
 export function listSummaryFacts(report: ReportData): SummaryFact[] {
   return [
-    { label: t('report.summary.phase'), lines: describePhases(report) },
+    { label: t('report.summary.phase'), lines: [describePhase(report)] },
     { label: t('report.summary.medication'), lines: [describeMedication(report.profile)] },
     { label: t('report.summary.startingWeight'), lines: [describeStartingWeight(report)] },
-    { label: t('report.summary.goal'), lines: describeGoals(report) },
+    { label: t('report.summary.goal'), lines: [describeGoal(report)] },
     { label: t('report.summary.alerts'), lines: describeAlerts(report) },
   ];
 }

@@ -1,8 +1,9 @@
 import { DEMO_TODAY, loadDemoCollections } from '@/__tests__/support/demoCollections';
 import type { RecordDrafts } from '@/dev/demo/history';
 import type { DemoName } from '@/dev/demo/scenarios';
+import type { AlertEpisode } from '@/lib/core/insights/alerts';
 import { calculateZone } from '@/lib/core/insights/zone';
-import { shiftDate } from '@/lib/core/model/localDate';
+import { shiftDate, toStartOfDay } from '@/lib/core/model/localDate';
 import type { Profile } from '@/lib/core/model/records';
 import { buildReportData } from '@/lib/core/report/reportData';
 import { buildReportHtml } from '@/lib/core/report/reportHtml';
@@ -75,6 +76,56 @@ test('check-in averages cover only the range', async () => {
   });
 });
 
+test('changed goals take one line with the current and the first', async () => {
+  const goals = [createGoal(100, 70), createGoal(20, 71), createGoal(9, 72)];
+  expect(listSummaryFacts(await buildReport('empty', { goals }))).toContainEqual({
+    label: 'Goal',
+    lines: ['72.0 kg, from 1 Jan 2027 (was 70.0 kg)'],
+  });
+});
+
+test('a changed phase names the one before it', async () => {
+  const phases = [
+    { id: 'first', date: '2026-06-01', phase: 'tapering' as const },
+    { id: 'second', date: '2027-01-01', phase: 'maintaining' as const },
+  ];
+  expect(listSummaryFacts(await buildReport('empty', { phases }))[0]?.lines).toEqual([
+    'Maintaining, from 1 Jan 2027 (was tapering)',
+  ]);
+});
+
+test('weekly minutes leave out the days before the user joined', async () => {
+  const walk = {
+    id: 'walk',
+    date: DEMO_TODAY,
+    type: 'walk' as const,
+    minutes: 60,
+    workoutId: null,
+    steps: null,
+  };
+  const createdAt = toStartOfDay(shiftDate(DEMO_TODAY, -13)).getTime();
+  const report = await buildReport('empty', { activities: [walk] }, { createdAt });
+  expect(report.activity?.weeklyMinutes).toBe(30);
+});
+
+test('food noise logged for part of the range is still compared by halves', async () => {
+  const collections = await loadDemoCollections('oneMonth');
+  const range = { startDate: shiftDate(DEMO_TODAY, -179), endDate: DEMO_TODAY };
+  const report = buildReportData(collections, collections.profiles[0] as Profile, range);
+  expect(report.foodNoise?.halves).toBeTruthy();
+});
+
+test('of many alerts, the open one is listed first and the oldest are counted', async () => {
+  const report = await buildReport('regaining');
+  const openEpisode = report.alertEpisodes?.[0] as AlertEpisode;
+  const resolvedEpisodes = Array(5).fill({ ...openEpisode, resolvedDate: DEMO_TODAY });
+  const lines = getAlertLines({ ...report, alertEpisodes: [...resolvedEpisodes, openEpisode] });
+  expect([lines?.[0], lines?.[4]]).toEqual([
+    expect.stringContaining('not resolved'),
+    'And 2 more before these.',
+  ]);
+});
+
 test('a confirmed alert is in the summary', async () => {
   expect(getAlertLines(await buildReport('regaining'))).toContainEqual(
     expect.stringMatching(/^Weight \+0\.\d\d kg a week over \d+ weeks\. Raised .*not resolved/),
@@ -96,6 +147,11 @@ describe('the HTML', () => {
     const html = buildReportHtml(await buildReport('pounds'), REPORT_SECTIONS, DEMO_TODAY);
     expect(html).toMatch(/\d lb.*\d in /s);
     expect(html).not.toMatch(/\b(kg|cm)\b/);
+  });
+
+  test('explains red days in the starting phase', async () => {
+    const html = buildReportHtml(await buildReport('starting'), ['zoneDays'], DEMO_TODAY);
+    expect(html).toContain('red days are expected');
   });
 
   test('leaves out the sections that are not chosen', async () => {
