@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { advanceTime, pressControl, renderApp } from '@/__tests__/support/renderApp';
 import { unavailableEntitlementService } from '@/lib/core/services/entitlement';
@@ -99,4 +100,11 @@ test('the production service offers nothing and the paywall says so', async () =
   await renderApp({ path: '/paywall', services: { entitlement: unavailableEntitlementService } });
   expect(screen.getByText('Purchases are not available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Subscribe/ })).toBeNull();
+});
+
+test('at 200% text the actions scroll with the renewal terms', async () => {
+  Dimensions.set({ window: { width: 375, height: 667, scale: 2, fontScale: 2 } });
+  await renderPaywall();
+  const page = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+  expect(page.getByRole('button', { name: SUBSCRIBE_YEARLY })).toBeOnTheScreen();
 });
