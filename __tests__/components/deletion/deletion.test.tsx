@@ -1,6 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { pressControl, readCollections, renderApp } from '@/__tests__/support/renderApp';
+import { renderCommunity } from '@/__tests__/components/community/renderCommunity';
+import {
+  advanceTime,
+  pressControl,
+  readCollections,
+  renderApp,
+} from '@/__tests__/support/renderApp';
 import { STAND_IN_ACCOUNT_ID } from '@/dev/standIns/cloudSync';
 
 const openScreen = (controls = {}) =>
@@ -94,5 +101,43 @@ it('keeps only the community token, marked for deletion, while offline', async (
   expect(JSON.parse(await services.secretStorage.getItem('community.credentials'))).toEqual({
     identity: null,
     pendingDeletionTokens: ['secret'],
+  });
+});
+
+it('reports a complete deletion offline when no server holds anything', async () => {
+  await openScreen({ offline: 'true' });
+  await confirmDeletion();
+  expect(screen.getByText('Your data is deleted')).toBeOnTheScreen();
+});
+
+describe('while the community server is unreachable', () => {
+  async function deleteWithIdentity() {
+    const { server } = await renderCommunity();
+    server.isReachable = false;
+    act(() => router.navigate('/delete-data'));
+    await advanceTime();
+    await confirmDeletion();
+    return server;
+  }
+
+  it('says that the identity is not deleted yet', async () => {
+    await deleteWithIdentity();
+    expect(screen.getByText(/^Your community identity is deleted as soon as/)).toBeOnTheScreen();
+  });
+
+  it('reports a complete deletion once the server answers', async () => {
+    const server = await deleteWithIdentity();
+    server.isReachable = true;
+    await advanceTime(60_000);
+    expect(screen.getByText('Your data is deleted')).toBeOnTheScreen();
+  });
+
+  it('keeps retrying after the outcome is closed', async () => {
+    const server = await deleteWithIdentity();
+    await pressControl('Done');
+    await advanceTime(60_000);
+    server.isReachable = true;
+    await advanceTime(60_000);
+    expect(server.validTokens.size).toBe(0);
   });
 });

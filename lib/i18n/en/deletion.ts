@@ -9,7 +9,7 @@ export const deletion = {
   community: 'Community identity',
   communityHint: 'Your posts stay, shown as from a deleted user',
   footnote:
-    'An export holds your records but not your photos. A subscription continues until you cancel it in the App Store.',
+    'An export holds your records but not your photos. Earlier exports and iPhone backups are not changed. A subscription continues until you cancel it in the App Store.',
   exportFirst: 'Export your records first',
   offlineTitle: 'You’re offline',
   offlineMessage:
@@ -23,9 +23,19 @@ export const deletion = {
     message: 'Some of your data may still be on this phone. Try again to remove it.',
   },
   done: { title: 'Your data is deleted', message: 'Nothing of yours remains on this phone.' },
-  waiting: {
+  cloudPending: {
     title: 'This phone is erased',
     message:
-      'The rest is deleted as soon as Evenkeel is open, online and signed in to the same iCloud account. Keep the app installed until then.',
+      'Your iCloud copy is deleted as soon as Evenkeel is open, online and signed in to the same iCloud account. Keep the app installed until then.',
+  },
+  identityPending: {
+    title: 'This phone is erased',
+    message:
+      'Your community identity is deleted as soon as Evenkeel is open and can reach the community. Keep the app installed until then.',
+  },
+  bothPending: {
+    title: 'This phone is erased',
+    message:
+      'Your iCloud copy and community identity are deleted as soon as Evenkeel can reach them. Open it again while online and signed in to the same iCloud account, and keep it installed until then.',
   },
 } as const;

@@ -103,7 +103,7 @@ export const sync = {
       label: 'Sync with this account',
       question: 'Is this your own iCloud account?',
       explanation:
-        'Every record and photo on this phone will be uploaded to it and combined with any Evenkeel data it holds.',
+        'Every record and photo on this phone will be uploaded to it and combined with any Evenkeel data it holds. The previous account keeps its copy, which this phone can then no longer delete.',
     },
     uploadAgain: {
       label: 'Upload again',
