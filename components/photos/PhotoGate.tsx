@@ -4,28 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LockScreen } from './LockScreen';
-import { usePhotoLock, usePhotoStorage } from './photoHooks';
+import { usePhotoLock } from './photoHooks';
 
 import { Column } from '@/components/ui/layout';
-import { deleteLeftoverFiles } from '@/lib/core/photos/photoStorage';
-import { useServices } from '@/lib/core/services/context';
-import type { RecordStore } from '@/lib/core/store/recordStore';
 import { t } from '@/lib/i18n';
-
-const cleanedStores = new WeakSet<RecordStore>();
-
-/** Runs once per launch, before the first photo screen can start an addition. */
-function useLeftoverCleanup(): void {
-  const storage = usePhotoStorage();
-  const { crashReporter } = useServices();
-  useEffect(() => {
-    if (cleanedStores.has(storage.store)) return;
-    cleanedStores.add(storage.store);
-    deleteLeftoverFiles(storage).catch((error: unknown) =>
-      crashReporter.reportError('photos.cleanup', error),
-    );
-  }, [storage, crashReporter]);
-}
 
 type Props = PropsWithChildren<{
   /** A sheet has no header, so its lock screen needs a close button. */
@@ -42,7 +24,6 @@ export function PhotoGate({ isSheet, children }: Props) {
   // A screen stays mounted under another feature's route, which counts as leaving Photos.
   const isInPhotos = usePathname().split('/')[1] === 'photos';
   useEffect(() => (isInPhotos ? lock.registerScreen() : undefined), [lock, isInPhotos]);
-  useLeftoverCleanup();
 
   if (status !== 'unlocked') {
     return (

@@ -26,7 +26,10 @@ export function usePhotoLock(): PhotoLock {
 export function usePhotoStorage(): PhotoStorage {
   const { photoFiles, createId } = useServices();
   const store = useRecordStore();
-  return useMemo(() => ({ store, photoFiles, createId }), [store, photoFiles, createId]);
+  return useMemo(
+    () => ({ store, photoFiles, createId, initialErasureCount: store.erasureCount }),
+    [store, photoFiles, createId],
+  );
 }
 
 /** Returns the weight nearest to `date`, or null if there is none or weight tracking is paused. */

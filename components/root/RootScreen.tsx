@@ -10,6 +10,7 @@ import { CommunityRoot } from '@/components/community/CommunityRoot';
 import { HabitEffects } from '@/components/habits/HabitEffects';
 import { ConsentUpdateScreen } from '@/components/onboarding/ConsentUpdateScreen';
 import { OnboardingFlow } from '@/components/onboarding/OnboardingFlow';
+import { useLeftoverCleanup } from '@/components/photos/useLeftoverCleanup';
 import { useEntitlementRefresh } from '@/components/premium/entitlementState';
 import { RestoreGate } from '@/components/sync/RestoreGate';
 import { SyncProvider } from '@/components/sync/SyncProvider';
@@ -44,6 +45,7 @@ export function RootScreen() {
   }, [store, crashReporter]);
 
   useEffect(loadRecords, [loadRecords]);
+  useLeftoverCleanup();
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

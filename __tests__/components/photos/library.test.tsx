@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { listImageUris, PHOTOS, renderPhotos } from './photoFixtures';
+import { listImageUris, navigate, PHOTOS, renderPhotos } from './photoFixtures';
 
-import { advanceTime, pressControl, readCollections } from '@/__tests__/support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  readCollections,
+  renderApp,
+} from '@/__tests__/support/renderApp';
+import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
+import { createStandInPhotoFiles } from '@/dev/standIns/photoFiles';
 
 test('each picked image is added on its capture date', async () => {
   const { storage } = await renderPhotos({ photos: [], controls: { libraryPhotos: '2' } });
@@ -50,4 +58,24 @@ test('a record that arrived before its file shows the photo once the file arrive
 test('an unreadable file has a placeholder', async () => {
   await renderPhotos({ photos: [PHOTOS[0]], controls: { photoFiles: 'unreadable' } });
   expect(screen.getByText('Cannot be shown')).toBeVisible();
+});
+
+test('an import that outlasts "Delete all data" stores nothing', async () => {
+  let resolvePicker;
+  const photoLibrary = { pickImages: () => new Promise((resolve) => (resolvePicker = resolve)) };
+  const { storage } = await renderPhotos({ photos: [], services: { photoLibrary } });
+  await pressControl('From library');
+  await navigate(() => router.navigate('/delete-data'));
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
+  resolvePicker([{ uri: 'late-copy' }]);
+  await advanceTime();
+  expect((await storage.getAllKeys()).filter((key) => /photos\/|\.jpg$/.test(key))).toEqual([]);
+});
+
+test('a launch deletes the cached copy that a crash left, without opening Photos', async () => {
+  const options = { storage: createMemoryStorage(), controls: new URLSearchParams() };
+  const photoFiles = createStandInPhotoFiles(options, new Set(['picker-copy']));
+  await renderApp({ services: { photoFiles } });
+  expect(photoFiles.cachedUris.size).toBe(0);
 });

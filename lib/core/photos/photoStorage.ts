@@ -7,7 +7,13 @@ import { defineDeviceValue } from '@/lib/core/store/deviceValue';
 import type { RecordStore } from '@/lib/core/store/recordStore';
 
 /** A photo is a record and a file, which cannot be written in one transaction. */
-export type PhotoStorage = { store: RecordStore; photoFiles: PhotoFiles; createId(): string };
+export type PhotoStorage = {
+  store: RecordStore;
+  photoFiles: PhotoFiles;
+  createId(): string;
+  /** The store's `erasureCount` when the screen opened. An import can outlast its screen. */
+  initialErasureCount: number;
+};
 
 /**
  * The files whose record is being created or deleted. Cleanup deletes only these, never every
@@ -36,6 +42,9 @@ export async function addPhoto(storage: PhotoStorage, sourceUri: string, date: L
   await markPending(storage, localFileName);
   try {
     await storage.photoFiles.importImage(sourceUri, localFileName);
+    if (storage.store.erasureCount !== storage.initialErasureCount) {
+      throw new Error('The store was erased during the import');
+    }
     await storage.store.saveRecord('photos', { id, date, localFileName, note: null });
   } finally {
     await settleFile(storage, localFileName);

@@ -41,6 +41,8 @@ function listLiveRecords(entries: readonly (StoredEntry | undefined)[]): AnyReco
 /** The user's records. Writes run one at a time and reach `state` only once they are stored. */
 export class RecordStore {
   readonly state: StoreApi<RecordStoreState>;
+  /** Calls of `eraseAll` since launch. Work that began at a lower count must store nothing. */
+  erasureCount = 0;
   private readonly shardedStorage: ShardedStorage;
   private queueTail: Promise<unknown> = Promise.resolve();
 
@@ -150,6 +152,7 @@ export class RecordStore {
 
   /** Removes everything under the app's key prefix except `keptValues`. Leaves no tombstones. */
   eraseAll(keptValues: readonly { name: string }[] = []): Promise<void> {
+    this.erasureCount += 1;
     return this.enqueueWrite(async () => {
       await this.shardedStorage.removeAll(keptValues.map(({ name }) => name));
       await this.readStorage();

@@ -11,7 +11,7 @@ async function launch(storage = createMemoryStorage()) {
   await store.load();
   const options = { storage, controls: new URLSearchParams() };
   const photoFiles = createStandInPhotoFiles(options, new Set());
-  return { storage, store, photoFiles, createId: () => 'photo' };
+  return { storage, store, photoFiles, createId: () => 'photo', initialErasureCount: 0 };
 }
 
 const listPhotos = ({ store }) => store.state.getState().collections.photos;
