@@ -11,6 +11,7 @@ import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { useServices } from '@/lib/core/services/context';
+import { abandonRestore } from '@/lib/core/sync/abandonRestore';
 import type { SyncDecision } from '@/lib/core/sync/syncStatus';
 import { t } from '@/lib/i18n';
 
@@ -31,7 +32,7 @@ function DeclineButton() {
       message: t('sync.restore.declineExplanation'),
       confirmLabel: t('sync.restore.declineConfirm'),
     });
-    if (isConfirmed) await runWrite(() => engine.setEnabled(false));
+    if (isConfirmed) await runWrite(() => abandonRestore(engine));
   };
   return <AppButton label={t('sync.restore.decline')} variant="tonal" onPress={requestDecline} />;
 }

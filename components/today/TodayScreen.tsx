@@ -10,7 +10,7 @@ import { activeCounterMoves } from '@/components/foodNoise/activeCounterMoves';
 import { StreakSummary } from '@/components/habits/StreakSummary';
 import { AlertBanners } from '@/components/insights/AlertBanners';
 import { TipOfTheDay } from '@/components/insights/TipOfTheDay';
-import { SyncBanner } from '@/components/sync/SyncBanner';
+import { SyncAlert, SyncBanner } from '@/components/sync/SyncBanner';
 import { HintText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { TabPage } from '@/components/ui/pages';
@@ -41,6 +41,7 @@ export function TodayScreen() {
       scrollRef={scrollRef}
     >
       <CounterMoveList />
+      <SyncAlert />
       {hasUnreadableRecords && (
         <Notice
           icon="information-circle-outline"

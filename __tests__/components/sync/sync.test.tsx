@@ -28,6 +28,16 @@ describe('Today', () => {
     expect(screen.queryByText('Sync resumes when you are back online.')).toBeNull();
   });
 
+  it.each([
+    ['otherAccount', 'Different iCloud account'],
+    ['full', 'iCloud is full'],
+    ['misconfigured', 'Sync is not working'],
+  ])('shows the state "%s" above the weight', async (icloud, title) => {
+    await relaunchWith(icloud, '/');
+    const texts = screen.getAllByText(new RegExp(`${title}|Log your first weight`));
+    expect(texts.map(({ props }) => props.children)).toEqual([title, expect.any(String)]);
+  });
+
   it('leads from a question to the sync screen', async () => {
     await relaunchWith('otherAccount', '/');
     await pressControl('Choose what to do');
@@ -141,5 +151,16 @@ describe('a fresh install with data in iCloud', () => {
     await pressControl('Turn sync off');
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
     expect(services.cloudSync.server.listRecords(STAND_IN_ACCOUNT_ID)).toEqual(records);
+  });
+
+  it('discards the partial download when a restore is abandoned', async () => {
+    const { services, storage } = await launchFresh({ icloudLatency: '1000' });
+    await pressControl('Continue with my data');
+    await advanceTime(1000);
+    services.cloudSync.failNextCall('pullChanges', { code: 'networkFailure' });
+    await advanceTime(1000);
+    await pressControl('Set up without iCloud');
+    await pressControl('Turn sync off');
+    expect(Object.values(await readCollections(storage)).flat()).toEqual([]);
   });
 });

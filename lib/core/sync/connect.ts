@@ -25,7 +25,9 @@ function findDecisionKind(
   const link = store.getDeviceValue(syncLinkValue);
   // Synced entries without a link mean that the link was lost, so their account is unknown.
   if (link ? link.accountId !== accountId : hasSyncedEntries(store)) return 'accountChanged';
-  if (link && link.generationId === zone.marker?.generationId) return null;
+  if (link && link.generationId === zone.marker?.generationId) {
+    return link.isKeptLocally ? 'existingData' : null;
+  }
   if (!link?.isConfirmed) return zone.marker ? 'existingData' : null;
   if (link.isKeptLocally || zone.kind === 'removedInSettings') return 'uploadAgain';
   return zone.kind === 'keyReset' ? null : 'deletedElsewhere';

@@ -14,6 +14,7 @@ import {
 } from './syncState';
 import {
   isDeviceCondition,
+  isTransient,
   type SyncDecision,
   type SyncProblem,
   type SyncStatus,
@@ -162,11 +163,13 @@ export class SyncEngine {
       }
       if (!isDeviceCondition(problem)) this.report(cloudError?.code ?? 'localFailure');
       // An unanswered question stays on screen while iCloud is unreachable.
-      return { problem, decision: problem === 'offline' ? this.status.getState().decision : null };
+      return { problem, decision: isTransient(problem) ? this.status.getState().decision : null };
     }
   }
 
   private async runPass(run: SyncRun): Promise<Outcome> {
+    // An interrupted run can leave the file of a deleted photo, which must not wait for iCloud.
+    await deleteReplacedFiles(run);
     const isEnabled = run.store.getDeviceValue(isSyncEnabledValue);
     if (!isEnabled && run.store.getDeviceValue(pendingDeletionsValue).length === 0) return {};
     const account = await run.cloud.getAccount();

@@ -22,7 +22,7 @@ const linkSchema = z.object({
   isConfirmed: z.boolean(),
   /** True until every local entry has been marked as pending for this zone. */
   needsFullUpload: z.boolean(),
-  /** True once the user has chosen to keep this phone's data after a deletion elsewhere. */
+  /** True once the user has turned sync off after a deletion elsewhere or during a restore. */
   isKeptLocally: z.boolean(),
   token: z.string().nullable(),
   /** Records behind `token` that are not stored yet: those to fetch again, and newer formats. */

@@ -83,6 +83,15 @@ describe('a fresh install', () => {
     expect(tablet.collections.goals).toEqual([]);
   });
 
+  it('keeps the offer open while iCloud is busy', async () => {
+    const { server } = await createSyncedPhone();
+    const tablet = await SyncDevice.launch(server);
+    await tablet.engine.sync();
+    tablet.cloud.failNextCall('fetchRecords', { code: 'zoneBusy' });
+    await tablet.engine.sync();
+    expect(tablet.status.decision?.kind).toBe('existingData');
+  });
+
   it('uploads nothing unasked after onboarding offline', async () => {
     const { server } = await createSyncedPhone();
     const tablet = await SyncDevice.launch(server);

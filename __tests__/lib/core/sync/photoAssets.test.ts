@@ -4,6 +4,8 @@ import {
   restoreDevice,
   runBeforeCall,
   savePhoto,
+  saveWeight,
+  SECOND_ACCOUNT,
   syncInOrder,
 } from './devices';
 
@@ -51,6 +53,25 @@ it('deletes the file after a relaunch when the first attempt failed', async () =
   await tablet.relaunch();
   await tablet.engine.sync();
   expect(tablet.files.size).toBe(0);
+});
+
+it('deletes the file of a pulled deletion when sync is turned off before the run ends', async () => {
+  const { phone, tablet } = await createPairWithPhoto();
+  await phone.store.deleteRecords('photos', ['photo-1']);
+  await saveWeight(tablet, 70);
+  runBeforeCall(tablet, 'pushRecords', () => tablet.engine.setEnabled(false));
+  await syncInOrder(phone, tablet);
+  expect(tablet.files.size).toBe(0);
+});
+
+it('uploads the file to a new zone that received the record without it', async () => {
+  const { phone, tablet } = await createPairWithUndownloadedPhoto();
+  for (const device of [tablet, phone]) {
+    device.cloud.setAccount(SECOND_ACCOUNT);
+    await device.syncWithConsent();
+  }
+  await tablet.engine.sync();
+  expect(tablet.files).toEqual(EXPECTED_FILES);
 });
 
 it('keeps the asset when a device without the file edits the note', async () => {
