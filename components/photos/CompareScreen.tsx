@@ -11,11 +11,11 @@ import { PhotoStrip } from './PhotoStrip';
 import { useNearestWeight } from './photoHooks';
 
 import { PremiumGate } from '@/components/premium/PremiumGate';
+import { useIsPremium } from '@/components/premium/entitlementState';
 import { AppText, HintText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
-import { AppButton } from '@/components/ui/buttons';
+import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import type { ProgressPhoto } from '@/lib/core/model/records';
@@ -28,10 +28,8 @@ import { radii, spacing } from '@/lib/theme/tokens';
 const SLOTS = ['before', 'after'] as const;
 type Slot = (typeof SLOTS)[number];
 
-const LAYOUT_OPTIONS = (['sideBySide', 'slider'] as const).map((value) => ({
-  value,
-  label: t(`photos.compare.${value}`),
-}));
+type Layout = 'sideBySide' | 'slider';
+
 /** Narrower than the photo: cropping the sides makes the figure larger. */
 const PANE_ASPECT_RATIO = 3 / 5;
 const SLIDER_HEIGHT_FRACTION = 0.44;
@@ -60,12 +58,12 @@ function SlotTab({ slot, photo, isActive, onPress }: SlotTabProps) {
 type ComparisonProps = {
   photos: readonly ProgressPhoto[];
   pair: Record<Slot, ProgressPhoto>;
+  layout: Layout;
   onSelect(slot: Slot, photo: ProgressPhoto): void;
 };
 
-function Comparison({ photos, pair, onSelect }: ComparisonProps) {
+function Comparison({ photos, pair, layout, onSelect }: ComparisonProps) {
   const screen = useWindowDimensions();
-  const [layout, setLayout] = useState<'sideBySide' | 'slider'>('sideBySide');
   const [activeSlot, setActiveSlot] = useState<Slot>('before');
   const sliderHeight = Math.min(
     screen.height * SLIDER_HEIGHT_FRACTION,
@@ -103,12 +101,6 @@ function Comparison({ photos, pair, onSelect }: ComparisonProps) {
         selectedPhoto={pair[activeSlot]}
         onSelect={(photo) => onSelect(activeSlot, photo)}
       />
-      <SegmentedControl
-        label={t('photos.compare.layout')}
-        options={LAYOUT_OPTIONS}
-        value={layout}
-        onChange={setLayout}
-      />
     </Column>
   );
 }
@@ -117,19 +109,30 @@ function Comparison({ photos, pair, onSelect }: ComparisonProps) {
 export function CompareScreen() {
   const params = useLocalSearchParams<{ id?: string }>();
   const photos = useRecords('photos');
+  const isPremium = useIsPremium();
+  const [layout, setLayout] = useState<Layout>('sideBySide');
   const [selectedIds, setSelectedIds] = useState<Partial<Record<Slot, string>>>({
     before: params.id === photos.at(-1)?.id ? undefined : params.id,
   });
   const before = photos.find(({ id }) => id === selectedIds.before) ?? photos[0];
   const after = photos.find(({ id }) => id === selectedIds.after) ?? photos.at(-1);
+  const otherLayout = layout === 'slider' ? 'sideBySide' : 'slider';
+  const layoutButton = isPremium && photos.length > 1 && (
+    <TextButton
+      label={t(`photos.compare.${otherLayout}`)}
+      align="center"
+      onPress={() => setLayout(otherLayout)}
+    />
+  );
   return (
     <PhotoGate>
-      <StackPage title={t('photos.compare.title')}>
+      <StackPage title={t('photos.compare.title')} trailing={layoutButton}>
         <PremiumGate feature="photoCompare" preview={<PhotoArtwork />}>
           {before && after && photos.length > 1 ? (
             <Comparison
               photos={photos}
               pair={{ before, after }}
+              layout={layout}
               onSelect={(slot, { id }) => setSelectedIds({ ...selectedIds, [slot]: id })}
             />
           ) : (

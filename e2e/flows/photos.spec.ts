@@ -32,7 +32,7 @@ test('the viewer pages to the photo that its title names', async ({ page }) => {
 test('dragging moves the compare divider', async ({ page }) => {
   await openSamplePhotos(page, { premium: 'true' });
   await getButton(page, 'Compare').click();
-  await page.getByRole('radio', { name: 'Slider' }).click();
+  await getButton(page, 'Slider').click();
   const slider = page.getByRole('slider');
   await slider.hover();
   const { x, y, width, height } = await slider.boundingBox();

@@ -33,7 +33,7 @@ test('photo compare', async ({ page, capture }) => {
   await getButton(page, 'Compare').click();
   await capture('photos-compare');
   await page.getByRole('radio', { name: /^After/ }).click();
-  await page.getByRole('radio', { name: 'Slider' }).click();
+  await getButton(page, 'Slider').click();
   await capture('photos-compare-slider');
 });
 

@@ -68,7 +68,7 @@ test.each([
 
 test('VoiceOver can move the divider', async () => {
   await openCompare();
-  await pressControl('Slider', 'radio');
+  await pressControl('Slider');
   const nativeEvent = { actionName: 'increment' };
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 75 });

@@ -78,7 +78,6 @@ export const photos = {
   },
   compare: {
     title: 'Compare',
-    layout: 'Layout',
     sideBySide: 'Side by side',
     slider: 'Slider',
     divider: 'Divider between the two photos',
