@@ -14,6 +14,23 @@ import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
 
 type Scenario = (cloud: StandInCloudSync, options: StandInOptions) => unknown;
 
+async function syncOtherPhone(
+  server: StandInCloudServer,
+  { clock }: StandInOptions,
+  photoCount: number,
+) {
+  const otherPhone = await SyncDevice.launch(server);
+  const date = toLocalDate(clock.now());
+  await saveDrafts(otherPhone.store, generateHistory(DEMO_SCENARIOS.stable, date));
+  for (let index = 0; index < photoCount; index += 1) {
+    const id = `photo-${index}`;
+    const localFileName = `${id}.jpg`;
+    otherPhone.files.set(localFileName, id);
+    await otherPhone.store.saveRecord('photos', { id, date, localFileName, note: null });
+  }
+  await otherPhone.syncWithConsent();
+}
+
 /** The values of the `icloud` control. */
 const SCENARIOS: Record<string, Scenario> = {
   signedOut: (cloud) => cloud.setAccount({ status: 'noAccount' }),
@@ -31,12 +48,8 @@ const SCENARIOS: Record<string, Scenario> = {
     const records = [{ name: 'newer', expectedTag: null, payload: '{"version":2}' }];
     server.pushRecords({ accountId, records });
   },
-  async hasData({ server }, { clock }) {
-    const otherPhone = await SyncDevice.launch(server);
-    const history = generateHistory(DEMO_SCENARIOS.stable, toLocalDate(clock.now()));
-    await saveDrafts(otherPhone.store, history);
-    await otherPhone.syncWithConsent();
-  },
+  hasData: ({ server }, options) => syncOtherPhone(server, options, 0),
+  hasPhotos: ({ server }, options) => syncOtherPhone(server, options, 12),
 };
 
 /**
@@ -68,7 +81,7 @@ export function createScenarioCloud(options: StandInOptions): StandInCloudSync {
       SCENARIOS[scenarioName]?.(cloud, options),
     );
     await setup;
-    const isTransfer = name === 'pullChanges' || name === 'pushRecords';
+    const isTransfer = ['pullChanges', 'pushRecords', 'downloadAsset'].includes(name);
     if (latencyMs > 0 && isTransfer) await new Promise((resolve) => setTimeout(resolve, latencyMs));
     cloud.isOnline = controls.get('offline') !== 'true' && globalThis.navigator?.onLine !== false;
     return perform();

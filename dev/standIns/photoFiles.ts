@@ -42,6 +42,7 @@ export function createStandInPhotoFiles(
     deleteCachedCopy: async (uri) => void cachedUris.delete(uri),
     deleteAllCachedCopies: async () => cachedUris.clear(),
     async deleteAllFiles() {
+      if (scenario === 'stalled') await new Promise(() => undefined);
       cachedUris.clear();
       await storage.multiRemove(await listKeys());
       notifyListeners();

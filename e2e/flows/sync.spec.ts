@@ -1,6 +1,6 @@
-import { acceptTerms, logWeight } from '../support/dailyLoop';
+import { logWeight } from '../support/dailyLoop';
 import { expect, getButton, openPreview, test } from '../support/fixtures';
-import { completeFirstSync, confirmDeletion, openFromMe } from '../support/sync';
+import { completeFirstSync, confirmDeletion, openFromMe, repeatOnboarding } from '../support/sync';
 
 test('a fresh install continues with the data in iCloud', async ({ page }) => {
   await openPreview(page, '/', { icloud: 'hasData' });
@@ -30,12 +30,6 @@ test('after deleting all data, a new onboarding ends on an empty Today', async (
   await openFromMe(page, 'Delete all data');
   await confirmDeletion(page);
   await getButton(page, 'Done').click();
-  await acceptTerms(page);
-  await page.getByRole('radio', { name: /Recently stopped/ }).click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Continue').click();
-  await page.getByRole('textbox', { name: 'Goal weight' }).fill('70');
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Start').click();
+  await repeatOnboarding(page);
   await expect(page.getByText('Log your first weight to see your zone')).toBeVisible();
 });

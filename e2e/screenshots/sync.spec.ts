@@ -1,5 +1,5 @@
 import { getButton, openPreview, test } from '../support/fixtures';
-import { completeFirstSync, confirmDeletion, openFromMe } from '../support/sync';
+import { completeFirstSync, confirmDeletion, openFromMe, repeatOnboarding } from '../support/sync';
 
 test('sync states', async ({ page, capture }) => {
   test.slow();
@@ -54,8 +54,11 @@ test('banners', async ({ page, capture }) => {
   await getButton(page, 'See details').scrollIntoViewIfNeeded();
   await capture('sync-banner-signedOut');
   await openPreview(page, '/', { icloud: 'deletedElsewhere' });
-  await getButton(page, 'Choose what to do').scrollIntoViewIfNeeded();
+  await getButton(page, 'Choose what to do').waitFor();
   await capture('sync-banner-question');
+  await openPreview(page, '/', { icloud: 'full' });
+  await getButton(page, 'See details').waitFor();
+  await capture('sync-banner-error');
   await openPreview(page, '/', { icloud: '', icloudLatency: '1500' });
   await page.getByText(/records uploaded$/).scrollIntoViewIfNeeded();
   await capture('sync-banner-progress');
@@ -73,6 +76,51 @@ test('restore', async ({ page, capture }) => {
   await capture('restore-offline');
 });
 
+test('photo download', async ({ page, capture }) => {
+  await openPreview(page, '/', { icloud: 'hasPhotos', icloudLatency: '1500' });
+  await getButton(page, 'Continue with my data').click();
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByText('iCloud sync').click();
+  await page
+    .getByText(/^[3-9] of 12 photos downloaded/)
+    .last()
+    .waitFor();
+  await capture('sync-downloadingPhotos');
+});
+
+test('deletion in progress', async ({ page, capture }) => {
+  await openFromMe(page, 'Delete all data', { demo: 'empty', photoFiles: 'stalled' });
+  await confirmDeletion(page);
+  await page.getByText('Deleting your data').waitFor();
+  await capture('deletion-running');
+});
+
+test('deletion of iCloud data that the phone has not synced', async ({ page, capture }) => {
+  await openFromMe(page, 'Delete all data', { demo: 'empty', icloud: 'hasData' });
+  await page.getByText(/although this phone has not synced it/).waitFor();
+  await capture('deletion-unsynced');
+});
+
+for (const [name, icloud] of [
+  ['deletion-identityPending', 'signedOut'],
+  ['deletion-bothPending', ''],
+]) {
+  test(name, async ({ page, capture }) => {
+    await openPreview(page, '/', { demo: 'empty', icloud });
+    await page.evaluate(() => {
+      const identity = { handle: 'QuietHeron42', token: 'secret' };
+      localStorage.setItem(
+        'community.credentials',
+        JSON.stringify({ identity, pendingDeletionTokens: [] }),
+      );
+    });
+    await openFromMe(page, 'Delete all data', { offline: 'true' });
+    await confirmDeletion(page);
+    await page.getByText(/community identity (is|are) deleted as soon as/).waitFor();
+    await capture(name);
+  });
+}
+
 test('deletion', async ({ page, capture }) => {
   await completeFirstSync(page);
   await openFromMe(page, 'Delete all data');
@@ -87,7 +135,13 @@ test('deletion offline', async ({ page, capture }) => {
   await openFromMe(page, 'Delete all data', { offline: 'true' });
   await capture('deletion-offline');
   await confirmDeletion(page);
-  await capture('deletion-waiting');
+  await capture('deletion-cloudPending');
+  await getButton(page, 'Done').click();
+  await repeatOnboarding(page);
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByText('iCloud sync').click();
+  await page.getByText('Data you deleted earlier').waitFor();
+  await capture('sync-pendingDeletion', { height: 900 });
 });
 
 test('deletion failure', async ({ page, capture }) => {

@@ -1,3 +1,4 @@
+import { acceptTerms } from './dailyLoop';
 import { getButton, openPreview } from './fixtures';
 
 /** Launches the preview with `controls` and opens the row `rowTitle` of Me. */
@@ -15,4 +16,14 @@ export async function completeFirstSync(page) {
 export async function confirmDeletion(page) {
   await getButton(page, 'Delete all data').last().click();
   await getButton(page, 'Delete everything').click();
+}
+
+export async function repeatOnboarding(page) {
+  await acceptTerms(page);
+  await page.getByRole('radio', { name: /Recently stopped/ }).click();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('textbox', { name: 'Goal weight' }).fill('70');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Start').click();
 }
