@@ -105,10 +105,12 @@ async function simulate(steps, maxPageSize: number, maxBatchSize: number) {
     saveWeight: (device, { id, value }) =>
       recordWrite(device, `measurements/${id}`, saveWeight(device, value, id)),
     savePhoto: (device, { id }) => recordWrite(device, `photos/${id}`, savePhoto(device, id)),
-    delete(device, { id, collection }) {
-      if (collection === 'photos') device.files.delete(`${id}.jpg`);
+    // Like `deletePhoto`, this deletes the record, then the file unless a record refers to it.
+    async delete(device, { id, collection }) {
       const write = device.store.deleteRecords(collection, [id]);
-      return recordWrite(device, `${collection}/${id}`, write);
+      await recordWrite(device, `${collection}/${id}`, write);
+      const isReferenced = device.collections.photos.some((photo) => photo.id === id);
+      if (collection === 'photos' && !isReferenced) device.files.delete(`${id}.jpg`);
     },
     shiftClock: (device, { offsetMs }) => (device.time += offsetMs),
     toggleNetwork: (device) => (device.cloud.isOnline = !device.cloud.isOnline),
