@@ -25,7 +25,7 @@ const TRUNK_WIDTH_PROFILE = [18.4, 17.5, 12, 15, 16, 15.5];
 /** The spine bone at which the shirt starts. */
 const HEM_INDEX = 2;
 
-export type FigureStyle = { project: Projection; palette: Palette; hasFists: boolean };
+type FigureStyle = { project: Projection; palette: Palette; hasFists: boolean };
 type Depth = 'near' | 'far';
 
 function drawArm(arm: ArmJoints, depth: Depth, style: FigureStyle): string {

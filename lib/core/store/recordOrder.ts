@@ -23,10 +23,14 @@ export function replaceRecords(
   removedRecords: readonly AnyRecord[],
   addedRecords: readonly AnyRecord[],
 ): AnyRecord[] {
-  const result = records.slice();
-  const findIndex = (record: AnyRecord): number =>
-    findPartitionIndex(result, (other) => compareRecords(other, record) < 0);
-  for (const record of removedRecords) result.splice(findIndex(record), 1);
-  for (const record of addedRecords) result.splice(findIndex(record), 0, record);
-  return result;
+  const removed = new Set(removedRecords);
+  const keptRecords = records.filter((record) => !removed.has(record));
+  const segments: AnyRecord[][] = [];
+  let startIndex = 0;
+  for (const record of sortRecords([...addedRecords])) {
+    const endIndex = findPartitionIndex(keptRecords, (kept) => compareRecords(kept, record) < 0);
+    segments.push(keptRecords.slice(startIndex, endIndex), [record]);
+    startIndex = endIndex;
+  }
+  return [...segments, keptRecords.slice(startIndex)].flat();
 }

@@ -20,7 +20,7 @@ type Shard = {
   unreadableEntries: unknown[];
 };
 
-export type LoadResult = { deviceValues: Record<string, unknown>; unreadableCount: number };
+type LoadResult = { deviceValues: Record<string, unknown>; unreadableCount: number };
 
 /** Mirrors the app's storage keys in memory. Callers must not overlap its asynchronous methods. */
 export class ShardedStorage {
