@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { RulesText } from './RulesScreen';
@@ -11,6 +11,7 @@ import { AppText, HintText } from '@/components/ui/AppText';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { ErrorText, Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { LabeledInput } from '@/components/ui/LabeledInput';
 import { AppButton } from '@/components/ui/buttons';
 import { Row, Surface } from '@/components/ui/layout';
@@ -76,7 +77,7 @@ function TagPicker({
 function WritingStep({ replyTo }: { replyTo?: string }) {
   const { handle, canWrite } = useIdentity();
   const isOnline = useIsOnline();
-  const composer = useComposer(replyTo, () => router.back());
+  const composer = useComposer(replyTo, useCloseSheet());
   const { draft, editDraft, contactInfo, lengthError, isSending } = composer;
   const length = countCodePoints(draft.body.trim());
 

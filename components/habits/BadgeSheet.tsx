@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { BadgeArtwork } from './BadgeArtwork';
 import { BadgeStatus } from './BadgeStatus';
@@ -6,6 +6,7 @@ import { useHabitSummary } from './useHabitSummary';
 
 import { AppText } from '@/components/ui/AppText';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { t } from '@/lib/i18n';
@@ -14,12 +15,13 @@ const ARTWORK_SIZE = 168;
 
 export function BadgeSheet() {
   const params = useLocalSearchParams<{ code?: string }>();
+  const closeSheet = useCloseSheet();
   const badge = useHabitSummary().badges.find(({ code }) => code === params.code);
   if (!badge) return <Redirect href="/badges" />;
   return (
     <FormSheet
       title={t(`habits.badges.names.${badge.code}`)}
-      footer={<AppButton label={t('common.done')} variant="tonal" onPress={() => router.back()} />}
+      footer={<AppButton label={t('common.done')} variant="tonal" onPress={closeSheet} />}
     >
       <Column align="center" gap="lg">
         <BadgeArtwork name={badge.code} size={ARTWORK_SIZE} isLocked={badge.earnedDay === null} />

@@ -32,7 +32,7 @@ export function CompareSlider({ before, after, height }: Props) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('photos.compare.divider')}
         aria-valuemin={0}
         aria-valuemax={100}
