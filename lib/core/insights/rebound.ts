@@ -22,7 +22,7 @@ export const POSSIBLE_KG_PER_WEEK = 0.25;
 const POSSIBLE_WEEK_COUNT = 3;
 
 const NOISE_PROFILES: Record<AlertMetric, NoiseProfile> = {
-  weight: { noiseFloor: 0.005, driftAllowance: 0.0063 },
+  weight: { noiseFloor: 0.006, driftAllowance: 0.006 },
   waist: { noiseFloor: 0.01, driftAllowance: 0.008 },
   bodyFat: { noiseFloor: 0.02, driftAllowance: 0.02 },
 };
