@@ -82,9 +82,10 @@ export function buildChartData(
   return { firstDay, lastDay, points, bands: visibleBands, minValue, maxValue: highest + padding };
 }
 
-/** Returns two to four round values between `min` and `max` for an axis. */
+/** Returns two to six round values between `min` and `max` for an axis. */
 export function listAxisTicks(min: number, max: number): number[] {
-  const roughStep = (max - min) / 4;
+  // Rounding up multiplies the step by less than 2.5, so it stays below half of the range.
+  const roughStep = (max - min) / 5;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
   const ticks: number[] = [];

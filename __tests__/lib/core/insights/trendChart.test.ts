@@ -50,3 +50,7 @@ test('ten years are reduced to at most 120 points that end on the latest reading
 test('axis ticks are round values inside the range', () => {
   expect(listAxisTicks(66.7, 73.3)).toEqual([68, 70, 72]);
 });
+
+test('an axis has several ticks when its range holds one multiple of 5', () => {
+  expect(listAxisTicks(90.2, 99)).toEqual([92, 94, 96, 98]);
+});
