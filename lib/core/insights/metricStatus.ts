@@ -29,6 +29,10 @@ export type MetricStatus = ZoneValue & {
 
 const TREND_WINDOW_DAYS = 28;
 const MIN_TREND_DAYS = 3;
+/** Over a shorter span, day-to-day noise decides the sign of the slope. */
+const MIN_TREND_SPAN_DAYS = 12;
+/** Of the 28 days, this many need a reading in their window. It allows one missed weekly weigh-in. */
+const MIN_LEVEL_ZONE_DAYS = 21;
 /** A weekly slope within this fraction of the baseline is level: 0.14 kg at 70 kg. */
 const LEVEL_SLOPE_FRACTION = 0.002;
 
@@ -36,6 +40,8 @@ function classifyTrend(series: DailySeries, baseline: number, day: number) {
   const recentSeries = sliceSeries(series, day - TREND_WINDOW_DAYS + 1, day);
   const slope = calculateWeeklySlope(recentSeries);
   if (slope === null || recentSeries.length < MIN_TREND_DAYS) return 'unknown';
+  const spanDays = (recentSeries.at(-1)?.day ?? day) - (recentSeries[0]?.day ?? day);
+  if (spanDays < MIN_TREND_SPAN_DAYS) return 'unknown';
   if (Math.abs(slope) <= baseline * LEVEL_SLOPE_FRACTION) return 'level';
   return slope < 0 ? 'falling' : 'rising';
 }
@@ -68,7 +74,9 @@ function getZoneStatus(
   if (trend === 'falling') return { ...status, direction: 'approaching' };
   const recentZones = listDailyZones(series, targets, day - TREND_WINDOW_DAYS + 1, day);
   const hasReadingsAtBothEnds = recentZones[0] !== null && recentZones.at(-1) !== null;
-  const hasStayedOutside = hasReadingsAtBothEnds && !recentZones.includes('green');
+  const hasEnoughReadings = recentZones.filter(Boolean).length >= MIN_LEVEL_ZONE_DAYS;
+  const hasStayedOutside =
+    hasReadingsAtBothEnds && hasEnoughReadings && !recentZones.includes('green');
   return {
     ...status,
     direction: 'above',

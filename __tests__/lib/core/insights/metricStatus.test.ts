@@ -34,6 +34,10 @@ test('a falling weight above the range is approaching it', () => {
   expect(getZoneStatus(values).direction).toBe('approaching');
 });
 
+test('a dip within one week is not a falling trend', () => {
+  expect(getZoneStatus([73.4, null, 72.7, null, null, 73]).direction).toBe('above');
+});
+
 test.each([
   ['four level weeks above the range', repeatValue(72.2, 28), true],
   ['three level weeks above the range', repeatValue(72.2, 21), false],
@@ -41,6 +45,16 @@ test.each([
     'one level week, then three without a weight',
     [...repeatValue(72.2, 7), ...repeatValue(null, 21)],
     false,
+  ],
+  [
+    'level weights on both sides of a three-week gap',
+    [...repeatValue(72.2, 3), ...repeatValue(null, 21), ...repeatValue(72.2, 4)],
+    false,
+  ],
+  [
+    'five level weekly weights',
+    Array.from({ length: 29 }, (_, index) => (index % 7 === 0 ? 72.2 : null)),
+    true,
   ],
   ['four level weeks below the range', repeatValue(68, 28), false],
   ['four rising weeks', Array.from({ length: 28 }, (_, index) => 72 + index * 0.05), false],
