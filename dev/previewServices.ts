@@ -3,7 +3,7 @@ import type { Services } from '@/lib/core/services/services';
 import type { KeyValueStorage } from '@/lib/core/services/storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parseISO } from 'date-fns';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { DEMO_SCENARIOS, type DemoName } from './demo/scenarios';
 import { seedStorage } from './demo/seed';
@@ -64,6 +64,8 @@ function subscribeToNetwork(listener: (isOnline: boolean) => void): () => void {
 export async function createPreviewServices(): Promise<Services> {
   // @gorhom/bottom-sheet calls this on blur, and react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // react-native-web always reports a screen reader.
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: () => Promise.resolve(false) });
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
 
   const controls = readControls();

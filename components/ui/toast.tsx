@@ -3,9 +3,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
-import { TextButton } from './buttons';
+import { IconButton, TextButton, trailingIconStyle } from './buttons';
 import { Column, Row } from './layout';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
+import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
@@ -27,16 +29,22 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
   const backgroundColor = usePalette().text;
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  // Reaching the action with VoiceOver can take longer than any timeout.
+  const isPersistent = useIsScreenReaderEnabled() && toast?.action !== undefined;
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? t('common.messageWithAction', { message, label: action.label }) : message,
+    );
+    if (isPersistent) return;
     const timer = setTimeout(
       () => setToast(null),
-      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+      action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isPersistent]);
 
   const runAction = (): void => {
     setToast(null);
@@ -60,6 +68,15 @@ export function ToastProvider({ children }: PropsWithChildren) {
                 color="actionFill"
                 align="center"
                 onPress={runAction}
+              />
+            )}
+            {isPersistent && (
+              <IconButton
+                label={t('common.dismiss', { title: toast.message })}
+                icon="close"
+                color="canvas"
+                onPress={() => setToast(null)}
+                style={trailingIconStyle}
               />
             )}
           </Row>

@@ -13,6 +13,7 @@ export const common = {
   delete: 'Delete',
   deleted: 'Deleted',
   undo: 'Undo',
+  messageWithAction: '{{message}}. {{label}} is at the bottom of the screen.',
   retry: 'Try again',
   loading: 'Loading',
   date: 'Date',
