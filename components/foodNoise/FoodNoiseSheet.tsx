@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { IntensitySlider } from './IntensitySlider';
 import { LogTimeField } from './LogTimeField';
@@ -52,9 +53,17 @@ export function FoodNoiseSheet() {
 
   const submitLog = form.handleSubmit(async (values) => {
     if (!(await formWrite.runWrite(() => saveLog(values)))) return;
-    showToast({ message: t('common.saved') });
     const previousRouteName = navigation.getState()?.routes.at(-2)?.name ?? '';
-    if (!log && DISMISSIBLE_ROUTE_NAMES.includes(previousRouteName)) router.dismissTo('/');
+    const isReturningToToday = !log && DISMISSIBLE_ROUTE_NAMES.includes(previousRouteName);
+    const hasCounterMove =
+      values.hungerType === 'physical' || values.triggerIds.length > 0 || values.trigger !== null;
+    // The counter-move card confirms the save, and a toast would cover its buttons.
+    if (isReturningToToday && hasCounterMove) {
+      AccessibilityInfo.announceForAccessibility(t('foodNoise.counterMove.announcement'));
+    } else {
+      showToast({ message: t('common.saved') });
+    }
+    if (isReturningToToday) router.dismissTo('/');
     else closeSheet();
   });
 

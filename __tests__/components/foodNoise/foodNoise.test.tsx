@@ -47,6 +47,17 @@ test('saving with the boredom trigger shows its sourced counter-move on Today', 
   expect(screen.getByRole('link', { name: /Skorka-Brown/ })).toBeOnTheScreen();
 });
 
+test('no toast covers a counter-move', async () => {
+  await logTrigger('Boredom');
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('a log without a counter-move is confirmed by a toast', async () => {
+  await fillRequiredFields();
+  await pressControl('Save');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
 test('nothing is preselected', async () => {
   await renderApp({ path: '/food-noise' });
   await pressControl('Save');

@@ -29,6 +29,7 @@ export const foodNoise = {
   notePlaceholder: 'Add a note',
   counterMove: {
     forTrigger: 'Counter-move · {{trigger}}',
+    announcement: 'Saved. Something to try is at the top of Today.',
     forPhysical: 'Physical hunger',
     startTimer: 'Start {{minutes}}-minute timer',
     stopTimer: 'Stop timer',
