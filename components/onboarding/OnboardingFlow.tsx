@@ -14,6 +14,7 @@ import { ToleranceFields } from '@/components/setup/ToleranceFields';
 import { ErrorText } from '@/components/ui/Field';
 import { AppButton, IconButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { IS_TAKING_MEDICATION_BY_PHASE } from '@/lib/core/model/medication';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
@@ -106,7 +107,7 @@ export function OnboardingFlow() {
         {step.name === 'phase' && (
           <PhaseFields
             onPhaseChange={(phase) =>
-              form.setValue('isTakingMedication', phase === 'starting' || phase === 'tapering')
+              form.setValue('isTakingMedication', IS_TAKING_MEDICATION_BY_PHASE[phase])
             }
           />
         )}

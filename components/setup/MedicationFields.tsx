@@ -3,15 +3,18 @@ import { z } from 'zod';
 
 import { FormDateField } from '@/components/forms/controlledFields';
 import { createPastDateSchema } from '@/components/forms/fieldSchemas';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/layout';
-import { ChoiceRow, SwitchRow } from '@/components/ui/rows';
+import { ChoiceRow } from '@/components/ui/rows';
 import type { LocalDate } from '@/lib/core/model/localDate';
-import { type Medication, MEDICATIONS } from '@/lib/core/model/records';
+import { isMedication } from '@/lib/core/model/medication';
+import { MEDICATIONS } from '@/lib/core/model/records';
 import { t } from '@/lib/i18n';
 
-function isMedication(medication: Medication | null): boolean {
-  return medication !== null && medication !== 'none';
-}
+const STATUS_OPTIONS = [
+  { value: true, label: t('onboarding.medication.taking') },
+  { value: false, label: t('onboarding.medication.notTaking') },
+];
 
 /** Clears the values of hidden fields, so that nothing is stored that the user cannot see. */
 export function createMedicationSchema(today: LocalDate) {
@@ -28,12 +31,7 @@ export function createMedicationSchema(today: LocalDate) {
         const isTakingMedication = values.medication === 'none' ? false : null;
         return { ...values, isTakingMedication, treatmentStartDate: null, treatmentEndDate: null };
       }
-      const isTakingMedication = values.isTakingMedication ?? false;
-      return {
-        ...values,
-        isTakingMedication,
-        treatmentEndDate: isTakingMedication ? null : values.treatmentEndDate,
-      };
+      return values.isTakingMedication === false ? values : { ...values, treatmentEndDate: null };
     })
     .refine(
       ({ treatmentStartDate: start, treatmentEndDate: end }) => !start || !end || start <= end,
@@ -62,9 +60,10 @@ export function MedicationFields() {
       </Column>
       {isMedication(field.value) && (
         <Column gap="sm">
-          <SwitchRow
-            title={t('onboarding.medication.isTaking')}
-            value={isTakingField.value ?? false}
+          <SegmentedControl
+            label={t('onboarding.medication.status')}
+            options={STATUS_OPTIONS}
+            value={isTakingField.value}
             onChange={isTakingField.onChange}
           />
           <FormDateField
@@ -72,7 +71,7 @@ export function MedicationFields() {
             label={t('onboarding.medication.startDate')}
             isOptional
           />
-          {!isTakingField.value && (
+          {isTakingField.value === false && (
             <FormDateField
               name="treatmentEndDate"
               label={t('onboarding.medication.endDate')}

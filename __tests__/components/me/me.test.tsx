@@ -20,6 +20,17 @@ test('a phase change keeps the earlier phases', async () => {
   ]);
 });
 
+test.each([
+  ['stopping', 'starting', /Recently stopped/, { isTakingMedication: false }],
+  ['restarting', 'stable', /Just starting/, { isTakingMedication: true, treatmentEndDate: null }],
+  ['maintaining', 'starting', /^Maintaining/, { isTakingMedication: true }],
+])('the medication status after %s', async (_name, demo, phaseName, expected) => {
+  const { storage } = await renderApp({ path: '/phase', demo });
+  await pressControl(phaseName, 'radio');
+  await pressControl('Save');
+  expect((await readCollections(storage)).profiles).toMatchObject([expected]);
+});
+
 test('changing only the start date corrects the current phase', async () => {
   const { storage } = await renderApp({ path: '/phase' });
   await typeText('Since', '1 Dec 2026');

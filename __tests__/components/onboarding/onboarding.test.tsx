@@ -75,6 +75,15 @@ test('the last dose cannot precede the first', async () => {
   expect(screen.getByText('The last dose cannot be before the first.')).toBeOnTheScreen();
 });
 
+test('maintaining presumes no medication status, since it includes microdosing', async () => {
+  await openPhaseStep();
+  await pressControl(/^Maintaining/, 'radio');
+  await pressControl('Continue');
+  await pressControl('Tirzepatide', 'radio');
+  expect(screen.getByRole('radio', { name: 'Taking it now' })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Not any more' })).not.toBeChecked();
+});
+
 test('the goal step opens without an error', async () => {
   await openMedicationStep();
   await pressControl('Continue');

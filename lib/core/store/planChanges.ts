@@ -1,7 +1,8 @@
 import type { RecordStore } from './recordStore';
 
 import type { LocalDate } from '@/lib/core/model/localDate';
-import type { Goal, Phase } from '@/lib/core/model/records';
+import { IS_TAKING_MEDICATION_BY_PHASE, isMedication } from '@/lib/core/model/medication';
+import { type Goal, type Phase, PROFILE_ID } from '@/lib/core/model/records';
 
 type GoalChange = Partial<Pick<Goal, 'weightKg' | 'greenPct' | 'yellowPct' | 'waistBaselineDate'>>;
 
@@ -44,4 +45,13 @@ export async function changePhase(store: RecordStore, phase: Phase, date: LocalD
   if (current && current.id !== date && (current.phase === phase || current.date >= date)) {
     await store.deleteRecords('phases', [current.id]);
   }
+}
+
+/** Sets the medication status that `phase` implies, since tips, alerts and the report read it. */
+export async function alignMedicationStatus(store: RecordStore, phase: Phase) {
+  const [profile] = store.state.getState().collections.profiles;
+  const isTakingMedication = IS_TAKING_MEDICATION_BY_PHASE[phase];
+  if (!profile || !isMedication(profile.medication) || isTakingMedication === null) return;
+  const treatmentEndDate = isTakingMedication ? null : profile.treatmentEndDate;
+  await store.patchRecord('profiles', PROFILE_ID, { isTakingMedication, treatmentEndDate });
 }

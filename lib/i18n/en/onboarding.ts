@@ -31,7 +31,9 @@ export const onboarding = {
   medication: {
     title: 'Your medication',
     subtitle: 'Optional. It appears in the report for your doctor.',
-    isTaking: 'I am taking it now',
+    status: 'Are you taking it now?',
+    taking: 'Taking it now',
+    notTaking: 'Not any more',
     startDate: 'First dose',
     endDate: 'Last dose',
     endBeforeStart: 'The last dose cannot be before the first.',
