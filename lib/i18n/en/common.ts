@@ -23,7 +23,6 @@ export const common = {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   openSettings: 'Open Settings',
-  source: 'Source',
   saveFailed: 'That could not be saved. Check that your phone has free space, then try again.',
   discardTitle: 'Discard what you entered?',
   discard: 'Discard',
