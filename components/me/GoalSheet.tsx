@@ -7,6 +7,7 @@ import { toFieldText } from '@/components/forms/fieldSchemas';
 import { createGoalSchema, GoalFields } from '@/components/setup/GoalFields';
 import { ToleranceFields } from '@/components/setup/ToleranceFields';
 import { HintText } from '@/components/ui/AppText';
+import { useMetricStatus } from '@/components/zone/useMetricStatus';
 import { PROFILE_ID } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useCurrentGoal, useProfile, useRecordStore } from '@/lib/core/store/hooks';
@@ -18,6 +19,7 @@ export function GoalSheet() {
   const today = useToday();
   const { unit, startingWeightKg } = useProfile();
   const goal = useCurrentGoal();
+  const latestWeightKg = useMetricStatus('weight')?.representativeValue;
   const schema = createGoalSchema(unit, { goalWeightKg: goal.weightKg, startingWeightKg });
   const form = useForm({
     resolver: zodResolver(schema),
@@ -41,7 +43,7 @@ export function GoalSheet() {
   return (
     <EditSheet title={t('me.goal')} form={form} onSave={saveGoal}>
       <HintText>{t('me.goalNote')}</HintText>
-      <GoalFields unit={unit} />
+      <GoalFields unit={unit} latestWeightKg={latestWeightKg} />
       <ToleranceFields unit={unit} />
     </EditSheet>
   );

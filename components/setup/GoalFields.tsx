@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormMeasurementInput } from '@/components/forms/controlledFields';
 import { createMeasurementSchema } from '@/components/forms/fieldSchemas';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { WEIGHT_UNITS, type WeightUnit } from '@/lib/core/model/units';
+import { isGoalImplausible } from '@/lib/core/insights/plausibility';
+import { formatMeasurement, WEIGHT_UNITS, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 
 const UNIT_OPTIONS = WEIGHT_UNITS.map((value) => ({
@@ -41,7 +43,21 @@ export function UnitPicker({
   );
 }
 
-export function GoalFields({ unit }: { unit: WeightUnit }) {
+/** Returns the weight in kg that the form field `name` holds, or null while it is empty or invalid. */
+export function useWeightValue(name: 'goalWeight' | 'startingWeight', unit: WeightUnit) {
+  return createMeasurementSchema('weight', unit).safeParse(useWatch({ name })).data ?? null;
+}
+
+type Props = { unit: WeightUnit; latestWeightKg?: number };
+
+export function GoalFields({ unit, latestWeightKg }: Props) {
+  const goalKg = useWeightValue('goalWeight', unit);
+  const startingWeightKg = useWeightValue('startingWeight', unit);
+  const referenceKg = latestWeightKg ?? startingWeightKg;
+  const goalHint =
+    goalKg !== null && referenceKg !== null && isGoalImplausible(goalKg, referenceKg)
+      ? t('onboarding.goal.implausibleHint', { value: formatMeasurement('weight', referenceKg, unit) })
+      : undefined;
   return (
     <>
       <FormMeasurementInput
@@ -49,6 +65,7 @@ export function GoalFields({ unit }: { unit: WeightUnit }) {
         metric="weight"
         unit={unit}
         label={t('onboarding.goal.goalWeight')}
+        hint={goalHint}
       />
       <FormMeasurementInput
         name="startingWeight"

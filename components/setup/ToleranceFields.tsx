@@ -1,7 +1,8 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { createMeasurementSchema } from '@/components/forms/fieldSchemas';
+import { useWeightValue } from './GoalFields';
+
 import { AppText } from '@/components/ui/AppText';
 import { Stepper } from '@/components/ui/Stepper';
 import { Column, Row } from '@/components/ui/layout';
@@ -90,9 +91,7 @@ function ToleranceStepper({ label, value, min, max, onChange }: StepperProps) {
 export function ToleranceFields({ unit }: { unit: WeightUnit }) {
   const { value: greenPct, onChange: setGreenPct } = useController({ name: 'greenPct' }).field;
   const { value: yellowPct, onChange: setYellowPct } = useController({ name: 'yellowPct' }).field;
-  const baseline = createMeasurementSchema('weight', unit).safeParse(
-    useWatch({ name: 'goalWeight' }),
-  ).data;
+  const baseline = useWeightValue('goalWeight', unit);
   return (
     <Column gap="lg">
       {baseline ? <ZonePreview target={{ baseline, greenPct, yellowPct }} unit={unit} /> : null}

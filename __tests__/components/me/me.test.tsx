@@ -110,3 +110,9 @@ test('a switch has the label property that iOS reads', async () => {
   await renderApp({ path: '/me' });
   expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Pause weight tracking');
 });
+
+test('a goal far from the latest weight gets a question about its unit', async () => {
+  await renderApp({ path: '/goal', demo: 'stable' });
+  await typeText('Goal weight', '154');
+  expect(screen.getByText(/Is it in the right unit/)).toBeOnTheScreen();
+});

@@ -113,3 +113,14 @@ test('an older consent version asks for consent again', async () => {
   await pressControl('Accept and continue');
   expect(screen.getByText('Log your first weight to see your zone')).toBeOnTheScreen();
 });
+
+test.each([
+  ['176', 1],
+  ['80', 0],
+])('beside a starting weight of 118 kg, a goal of %s gets %i unit questions', async (text, count) => {
+  await openMedicationStep();
+  await pressControl('Continue');
+  await typeText('Goal weight', text);
+  await typeText('Weight before treatment', '118');
+  expect(screen.queryAllByText(/Is it in the right unit/)).toHaveLength(count);
+});

@@ -17,3 +17,11 @@ export function findConflictingWeight(
     previous && Math.abs(entry.value - previous.value) > previous.value * MAX_CHANGE_FRACTION;
   return isConflict ? previous : undefined;
 }
+
+const MIN_GOAL_RATIO = 0.5;
+const MAX_GOAL_RATIO = 1.25;
+
+/** True when `goalKg` is so far from `weightKg` that one of them is probably in the wrong unit. */
+export function isGoalImplausible(goalKg: number, weightKg: number): boolean {
+  return goalKg < weightKg * MIN_GOAL_RATIO || goalKg > weightKg * MAX_GOAL_RATIO;
+}

@@ -44,6 +44,7 @@ export const onboarding = {
     unit: 'Units',
     unitName: { kg: 'Kilograms', lb: 'Pounds' },
     goalWeight: 'Goal weight',
+    implausibleHint: 'That is a long way from {{value}}. Is it in the right unit?',
     startingWeight: 'Weight before treatment',
     startingWeightHint: 'Optional. It shows how far you have come.',
   },
