@@ -62,20 +62,23 @@ export function useFormWrite(): FormWrite {
   return { isWriting: status === 'writing', errorMessage, runWrite };
 }
 
-/** Returns a function that deletes a record and then offers Undo. It rejects if the write fails. */
+/** Returns a function that deletes records and then offers Undo. It rejects if the write fails. */
 export function useDeleteWithUndo() {
   const store = useRecordStore();
   const showToast = useToast();
   const runWrite = useWrite();
   return async <Name extends CollectionName>(
     collection: Name,
-    record: RecordOf<Name> & { id: string },
+    ...records: (RecordOf<Name> & { id: string })[]
   ): Promise<void> => {
-    await store.deleteRecords(collection, [record.id]);
-    const restoreRecord = () => runWrite(() => store.saveRecord(collection, record));
+    await store.deleteRecords(
+      collection,
+      records.map(({ id }) => id),
+    );
+    const restoreRecords = () => runWrite(() => store.saveRecords(collection, records));
     showToast({
       message: t('common.deleted'),
-      action: { label: t('common.undo'), onPress: restoreRecord },
+      action: { label: t('common.undo'), onPress: restoreRecords },
     });
   };
 }

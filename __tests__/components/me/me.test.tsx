@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createGoal } from '@/__tests__/support/records';
 import {
   pressControl,
   readCollections,
@@ -115,4 +116,16 @@ test('a goal far from the latest weight gets a question about its unit', async (
   await renderApp({ path: '/goal', demo: 'stable' });
   await typeText('Goal weight', '154');
   expect(screen.getByText(/Is it in the right unit/)).toBeOnTheScreen();
+});
+
+test('an earlier goal can be deleted', async () => {
+  const goals = [createGoal('2027-01-08', 154)];
+  const { storage } = await renderApp({ path: '/plan-history', records: { goals } });
+  await pressControl('Delete Goal 154.0 kg');
+  expect((await readCollections(storage)).goals).toMatchObject([{ weightKg: 70 }]);
+});
+
+test('the current goal cannot be deleted', async () => {
+  await renderApp({ path: '/plan-history' });
+  expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
 });

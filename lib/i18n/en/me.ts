@@ -10,7 +10,9 @@ export const me = {
   planHistory: 'Goal and phase history',
   planHistoryGoal: 'Goal {{value}}',
   planHistoryTolerance: '{{date}} · green ±{{greenPct}}% · yellow ±{{yellowPct}}%',
-  planHistorySubtitle: 'Each day is judged by the goal it had.',
+  planHistorySubtitle:
+    'Each day is judged by the goal it had. Delete an earlier goal only if it was a mistake.',
+  planHistoryDelete: 'Delete {{title}}',
   preferences: 'Preferences',
   pause: 'Pause weight tracking',
   pauseHint: 'Hides your zone, alerts and weigh-in reminders',
