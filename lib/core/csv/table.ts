@@ -1,6 +1,12 @@
 import Papa from 'papaparse';
 
-import { type Columns, findUnit, identifyColumns, isHeaderRow } from './columns';
+import {
+  type Columns,
+  findUnit,
+  identifyColumns,
+  isDerivedValueName,
+  isHeaderRow,
+} from './columns';
 import { checkRowCount } from './fileChecks';
 import {
   createRejection,
@@ -63,7 +69,7 @@ function joinHeaderCells(cells: readonly string[]): string {
     .replace(/,+$/, '');
 }
 
-/** A later header with the same names continues the table. One with other names starts another. */
+/** A later header starts another table if it has other names or a title such as 'Goals'. */
 function listRows(data: readonly string[][], headerIndex: number, columns: Columns) {
   const rows: TableRow[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -76,7 +82,9 @@ function listRows(data: readonly string[][], headerIndex: number, columns: Colum
       if (cells.every((cell) => cell.trim() === '')) continue;
       if (columns.layout?.hasSections && isSectionTitle(cells)) break;
       if (isHeaderRow(cells)) {
-        isInOtherTable = joinHeaderCells(cells) !== headerText;
+        const cellsAbove = data[rowIndex - 1] as string[];
+        const hasDerivedTitle = isSectionTitle(cellsAbove) && isDerivedValueName(cellsAbove.join());
+        isInOtherTable = hasDerivedTitle || joinHeaderCells(cells) !== headerText;
         continue;
       }
     }

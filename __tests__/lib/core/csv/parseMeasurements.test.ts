@@ -148,6 +148,10 @@ test.each(['Waist (cm)', 'Weight (lb)'])('a later table of "%s" is skipped', (na
   expect(skippedRows).toMatchObject([{ rowNumber: 5, reason: 'otherTable' }]);
 });
 
+test('a later table of goals is not read as weights', () => {
+  expect(listMeasurements(`${CLEAN_CSV}Goals\n${HEADER}2026-06-01,70`)).toHaveLength(2);
+});
+
 test.each(['0', '0.0', '--', 'null', 'N/A', ''])('"%s" is a missing value', (cell) => {
   const result = parseValidCsv(`Date,Weight (kg),Body fat\n2026-03-02,78,${cell}`);
   expect(result).toMatchObject({ measurements: [{ metric: 'weight' }], skippedRows: [] });
