@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { useWrite } from '@/components/forms/useWrite';
 import { Notice } from '@/components/ui/Notice';
+import { listAlerts } from '@/lib/core/insights/alerts';
 import { shiftDate } from '@/lib/core/model/localDate';
 import { formatMeasurement } from '@/lib/core/model/units';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { defineDeviceValue } from '@/lib/core/store/deviceValue';
-import { useDeviceValue, useProfile, useRecordStore } from '@/lib/core/store/hooks';
+import { useCollections, useDeviceValue, useProfile, useRecordStore } from '@/lib/core/store/hooks';
 import { changeGoal } from '@/lib/core/store/planChanges';
 import { t } from '@/lib/i18n';
 
@@ -22,7 +23,11 @@ export function HoldOffer({ weightKg }: { weightKg: number }) {
   const { dialogs } = useServices();
   const [hiddenUntil, setHiddenUntil] = useDeviceValue(holdOfferHiddenUntil);
   const value = formatMeasurement('weight', weightKg, useProfile().unit);
-  if (today < hiddenUntil) return null;
+  const hasRisingAlert = listAlerts(useCollections(), today).some(
+    ({ metric, state }) => metric === 'weight' && state === 'active',
+  );
+  // A short rise can raise an alert within four level weeks, and the two would contradict.
+  if (today < hiddenUntil || hasRisingAlert) return null;
 
   const acceptOffer = async (): Promise<void> => {
     const isConfirmed = await dialogs.confirm({

@@ -68,6 +68,13 @@ test('holding at a level weight adds a goal and keeps the old one', async () => 
   expect((await readCollections(storage)).goals).toMatchObject([{ weightKg: 70 }, { date: TODAY }]);
 });
 
+test('an alert that the weight is rising hides the hold offer', async () => {
+  const rise = Array.from({ length: 21 }, (_, index) => 72 + index * 0.04);
+  await renderWithWeights([...Array(7).fill(72.7), ...rise]);
+  expect(screen.getByText(/^Your weight is (up lately|edging up)/)).toBeOnTheScreen();
+  expect(screen.queryByText('Level for four weeks')).toBeNull();
+});
+
 test('the date changes at midnight', async () => {
   await renderApp({ now: `${TODAY}T23:59` });
   await advanceTime(61_000);
