@@ -1,30 +1,36 @@
+import { createCommunityServer } from '@/lib/core/services/communityServer';
 import type { Services } from '@/lib/core/services/services';
 
 import { DatePickerStandIn } from './DatePickerStandIn';
+import { createStandInBiometricLock } from './biometricLock';
+import { createScenarioCloud } from './cloudScenarios';
 import { consoleCrashReporter } from './crashReporter';
 import { standInDialogs } from './dialogs';
-import { createCloudStandIns } from './groups/cloud';
-import { createCommunityStandIns } from './groups/community';
-import { createDocumentStandIns } from './groups/documents';
-import { createHabitStandIns } from './groups/habits';
-import { createPhotoStandIns } from './groups/photos';
+import { createStandInDocuments } from './documents';
 import type { StandInOptions } from './options';
+import { createStandInPhotoFiles } from './photoFiles';
+import { createStandInCamera, createStandInLibrary } from './photoSources';
+import { createReminderStandIn } from './reminders';
 
 import { createFakeEntitlementService } from '@/dev/FakeEntitlementService';
+import { DEV_CONTACT_EMAIL, getDevApiUrl } from '@/dev/communitySettings';
 import { SeededRandom } from '@/dev/demo/random';
 
 const doNothing = (): void => undefined;
 
 /** The services of the browser preview and of the screen tests. */
 export function createStandInServices(options: StandInOptions): Services {
+  const { storage, clock, controls } = options;
+  const apiUrl = controls.get('apiUrl') ?? getDevApiUrl('localhost');
+  const cachedPhotoUris = new Set<string>();
   const random = new SeededRandom(Math.floor(Math.random() * 2 ** 31));
   return {
-    storage: options.storage,
-    clock: options.clock,
+    storage,
+    clock,
     createId: () => random.nextId(),
     localeUnit: 'kg',
     connectivity: {
-      isOnline: () => options.controls.get('offline') !== 'true',
+      isOnline: () => controls.get('offline') !== 'true',
       subscribe: () => doNothing,
     },
     crashReporter: consoleCrashReporter,
@@ -32,10 +38,16 @@ export function createStandInServices(options: StandInOptions): Services {
     haptics: { playTick: doNothing, playImpact: doNothing, playSuccess: doNothing },
     entitlement: createFakeEntitlementService(options),
     DatePicker: DatePickerStandIn,
-    ...createCloudStandIns(options),
-    ...createCommunityStandIns(options),
-    ...createDocumentStandIns(options),
-    ...createHabitStandIns(options),
-    ...createPhotoStandIns(options),
+    cloudSync: createScenarioCloud(options),
+    communityServer: createCommunityServer(apiUrl, DEV_CONTACT_EMAIL),
+    // A browser has no keychain.
+    secretStorage: storage,
+    documents: createStandInDocuments(options),
+    reminders: createReminderStandIn(controls),
+    requestStoreReview: async () => console.info('The App Store rating prompt was requested'),
+    biometricLock: createStandInBiometricLock(controls.get('biometrics')),
+    camera: createStandInCamera(options, cachedPhotoUris),
+    photoFiles: createStandInPhotoFiles(options, cachedPhotoUris),
+    photoLibrary: createStandInLibrary(options, cachedPhotoUris),
   };
 }

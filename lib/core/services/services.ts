@@ -1,22 +1,27 @@
 import type { ComponentType } from 'react';
 
+import type { BiometricLock } from './biometricLock';
+import type { PhotoCamera } from './camera';
 import type { Clock } from './clock';
+import type { CloudSync } from './cloudSync';
+import type { CommunityServer } from './communityServer';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
 import type { Dialogs } from './dialogs';
+import type { Documents } from './documents';
 import type { EntitlementService } from './entitlement';
-import type { CloudServices } from './groups/cloud';
-import type { CommunityServices } from './groups/community';
-import type { DocumentServices } from './groups/documents';
-import type { HabitServices } from './groups/habits';
-import type { PhotoServices } from './groups/photos';
 import type { Haptics } from './haptics';
+import type { PhotoFiles } from './photoFiles';
+import type { PhotoLibrary } from './photoLibrary';
+import type { ReminderService } from './reminders';
+import type { SecretStorage } from './secretStorage';
 import type { KeyValueStorage } from './storage';
 
 import type { WeightUnit } from '@/lib/core/model/units';
 
-type CoreServices = {
+/** Every platform capability that an entry point supplies to the app. */
+export type Services = {
   storage: KeyValueStorage;
   clock: Clock;
   createId(): string;
@@ -28,12 +33,15 @@ type CoreServices = {
   haptics: Haptics;
   entitlement: EntitlementService;
   DatePicker: ComponentType<DatePickerProps>;
+  cloudSync: CloudSync;
+  communityServer: CommunityServer;
+  secretStorage: SecretStorage;
+  documents: Documents;
+  reminders: ReminderService;
+  /** Asks the system to show its rating prompt. Rejects while the app is in the background. */
+  requestStoreReview(): Promise<void>;
+  biometricLock: BiometricLock;
+  camera: PhotoCamera;
+  photoFiles: PhotoFiles;
+  photoLibrary: PhotoLibrary;
 };
-
-/** Every platform capability that an entry point supplies to the app. */
-export type Services = CoreServices &
-  CloudServices &
-  CommunityServices &
-  DocumentServices &
-  HabitServices &
-  PhotoServices;

@@ -1,7 +1,6 @@
 import type { Documents } from '@/lib/core/services/documents';
-import type { DocumentServices } from '@/lib/core/services/groups/documents';
 
-import type { StandInOptions } from '@/dev/standIns/options';
+import type { StandInOptions } from './options';
 
 function downloadText(fileName: string, text: string): void {
   const link = document.createElement('a');
@@ -20,12 +19,12 @@ function chooseBrowserFile(): Promise<File | undefined> {
 }
 
 /** A download stands in for the share sheet, and the report's HTML for its PDF. `share=fail` fails. */
-export function createDocumentStandIns({ controls }: StandInOptions): DocumentServices {
+export function createStandInDocuments({ controls }: StandInOptions): Documents {
   const shareText = async (fileName: string, text: string): Promise<void> => {
     if (controls.get('share') === 'fail') throw new Error('Simulated share failure');
     downloadText(fileName, text);
   };
-  const documents: Documents = {
+  return {
     sharePdf: (fileName, html) => shareText(`${fileName}.html`, html),
     shareCsv: shareText,
     async pickFile(handleFile) {
@@ -36,5 +35,4 @@ export function createDocumentStandIns({ controls }: StandInOptions): DocumentSe
     // A download leaves nothing in the app.
     clearCache: () => Promise.resolve(),
   };
-  return { documents };
 }
