@@ -34,10 +34,11 @@ function collectLoggedDates({ measurements, checkIns, foodNoiseLogs }: Collectio
   const dates = new Set<LocalDate>();
   for (const records of [measurements, checkIns, foodNoiseLogs]) {
     let previousDate = '';
-    records.forEach(({ date }) => {
+    for (let index = 0; index < records.length; index += 1) {
+      const { date } = records[index] as { date: LocalDate };
       if (date !== previousDate) dates.add(date);
       previousDate = date;
-    });
+    }
   }
   return dates;
 }

@@ -1,4 +1,4 @@
-import { buildDailySeries, type DailySeries, type DailyValue } from './series';
+import { buildDailySeries, type DailySeries, sliceSeries } from './series';
 
 import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
 import type { MeasurementSample } from '@/lib/core/model/records';
@@ -37,31 +37,22 @@ export function getZoneLimits({ baseline, greenPct, yellowPct }: ZoneTarget) {
   };
 }
 
-/** As `getZoneValue`, given the index of the last value of `series` on or before `day`. */
-export function getZoneValueAtIndex(
-  series: DailySeries,
-  latestIndex: number,
-  day: number,
-): ZoneValue | null {
-  const latest = series[latestIndex];
-  if (!latest) return null;
-  let sum = 0;
-  let dayCount = 0;
-  for (let index = latestIndex; index >= 0; index -= 1) {
-    const dailyValue = series[index] as DailyValue;
-    if (dailyValue.day <= day - ZONE_WINDOW_DAYS) break;
-    sum += dailyValue.value;
-    dayCount += 1;
-  }
-  const isEstimate = dayCount < MIN_DAYS_FOR_AVERAGE;
-  const representativeValue = isEstimate ? latest.value : sum / dayCount;
-  return { representativeValue, isEstimate, latestDay: latest.day };
+/** Returns the mean of a window of `dayCount` logged days, or `latestValue` when it has too few. */
+export function selectZoneValue(sum: number, dayCount: number, latestValue: number): number {
+  return dayCount < MIN_DAYS_FOR_AVERAGE ? latestValue : sum / dayCount;
 }
 
 /** Returns the mean of `day` and the six days before, or null when nothing was logged by `day`. */
 export function getZoneValue(series: DailySeries, day: number): ZoneValue | null {
-  const latestIndex = findPartitionIndex(series, (dailyValue) => dailyValue.day <= day) - 1;
-  return getZoneValueAtIndex(series, latestIndex, day);
+  const latest = series[findPartitionIndex(series, (dailyValue) => dailyValue.day <= day) - 1];
+  if (!latest) return null;
+  const windowValues = sliceSeries(series, day - ZONE_WINDOW_DAYS + 1, day);
+  const sum = windowValues.reduce((total, { value }) => total + value, 0);
+  return {
+    representativeValue: selectZoneValue(sum, windowValues.length, latest.value),
+    isEstimate: windowValues.length < MIN_DAYS_FOR_AVERAGE,
+    latestDay: latest.day,
+  };
 }
 
 export function calculateZone(

@@ -1,7 +1,7 @@
-import type { DailySeries } from './series';
+import type { DailySeries, DailyValue } from './series';
 import {
   classifyZone,
-  getZoneValueAtIndex,
+  selectZoneValue,
   type Zone,
   ZONE_WINDOW_DAYS,
   type ZoneTarget,
@@ -65,15 +65,26 @@ export function listDailyZones(
   lastDay: number,
 ): (Zone | null)[] {
   const zones: (Zone | null)[] = [];
-  let latestIndex = findPartitionIndex(series, ({ day }) => day < firstDay) - 1;
+  // The window slides over `series` from `startIndex` up to, but not including, `endIndex`.
+  let startIndex = findPartitionIndex(series, ({ day }) => day <= firstDay - ZONE_WINDOW_DAYS);
+  let endIndex = startIndex;
+  let sum = 0;
+  let latestValue = 0;
   let targetIndex = 0;
   for (let day = firstDay; day <= lastDay; day += 1) {
-    if (series[latestIndex + 1]?.day === day) latestIndex += 1;
-    while ((targets[targetIndex + 1]?.day ?? Infinity) <= day) targetIndex += 1;
+    while (endIndex < series.length && (series[endIndex] as DailyValue).day <= day) {
+      latestValue = (series[endIndex++] as DailyValue).value;
+      sum += latestValue;
+    }
+    if (series[startIndex]?.day === day - ZONE_WINDOW_DAYS) {
+      sum -= (series[startIndex++] as DailyValue).value;
+    }
+    while (targetIndex + 1 < targets.length && (targets[targetIndex + 1] as DatedTarget).day <= day)
+      targetIndex += 1;
     const target = targets[targetIndex];
-    const zoneValue = getZoneValueAtIndex(series, latestIndex, day);
-    const hasZone = target && zoneValue && zoneValue.latestDay > day - ZONE_WINDOW_DAYS;
-    zones.push(hasZone ? classifyZone(zoneValue.representativeValue, target) : null);
+    const dayCount = endIndex - startIndex;
+    const hasZone = target && dayCount > 0;
+    zones.push(hasZone ? classifyZone(selectZoneValue(sum, dayCount, latestValue), target) : null);
   }
   return zones;
 }
