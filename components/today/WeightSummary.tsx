@@ -14,6 +14,7 @@ import { describeValueSource, MetricHeadline } from '@/components/zone/MetricHea
 import { useMetricStatus } from '@/components/zone/useMetricStatus';
 import { findLeadingAlert, listAlerts } from '@/lib/core/insights/alerts';
 import {
+  findPhaseStartValue,
   isLosingTowardGoal,
   type MetricStatus,
   type ZoneStatus,
@@ -68,7 +69,8 @@ function ZoneHeadline({ status, zoneStatus }: SummaryProps) {
 function ProgressHeadline({ status, zoneStatus }: SummaryProps) {
   const { unit, startingWeightKg } = useProfile();
   const weightKg = status.representativeValue;
-  const changeKg = weightKg - (startingWeightKg ?? status.series[0]?.value ?? weightKg);
+  const phaseStartKg = findPhaseStartValue(status.series, useCurrentPhase().date);
+  const changeKg = weightKg - (startingWeightKg ?? phaseStartKg ?? weightKg);
   const sign = changeKg < 0 ? '−' : '+';
   const detail = t('today.startingDetail', {
     source: describeValueSource(status, useToday()),

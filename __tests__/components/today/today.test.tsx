@@ -10,6 +10,8 @@ import {
   TODAY,
   typeText,
 } from '@/__tests__/support/renderApp';
+import { generateHistory } from '@/dev/demo/history';
+import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
 
 const DAY_MS = 86_400_000;
 
@@ -58,6 +60,19 @@ test('the starting phase leads with the change, not a red zone', async () => {
   await renderApp({ demo: 'starting' });
   expect(screen.getByText('Since you started')).toBeOnTheScreen();
   expect(screen.queryByText(/^Red/)).toBeNull();
+});
+
+test('without a starting weight, a restart counts from the weight at the restart', async () => {
+  const [profile] = generateHistory(DEMO_SCENARIOS.empty, TODAY).profiles;
+  const weights = [70, ...Array(10).fill(null), 78, ...Array(10).fill(null), 76];
+  await renderApp({
+    records: {
+      profiles: [{ ...profile, startingWeightKg: null }],
+      phases: [{ id: 'phase-2', date: '2026-12-30', phase: 'starting' }],
+      measurements: createDailyMeasurements(weights),
+    },
+  });
+  expect(screen.getByText(/^−2\.0/)).toBeOnTheScreen();
 });
 
 test('holding at a level weight adds a goal and keeps the old one', async () => {

@@ -1,6 +1,6 @@
 import { type DailySeries, getMetricSeries, sliceSeries } from './series';
 import { calculateWeeklySlope } from './statistics';
-import { classifyZone, getZoneValue, type Zone, type ZoneValue } from './zone';
+import { classifyZone, getZoneValue, type Zone, ZONE_WINDOW_DAYS, type ZoneValue } from './zone';
 import { type DatedTarget, findZoneTarget, listDailyZones, listZoneTargets } from './zoneHistory';
 
 import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
@@ -97,6 +97,14 @@ export function getMetricStatus(
   const targets = listZoneTargets(metric, goals, series);
   const zoneStatus = getZoneStatus(series, targets, zoneValue.representativeValue, day);
   return { ...zoneValue, series, targets, zoneStatus };
+}
+
+/** Returns the value that a phase began with on `date`, or the first one logged after it. */
+export function findPhaseStartValue(series: DailySeries, date: LocalDate): number | undefined {
+  const day = toDayNumber(date);
+  const zoneValue = getZoneValue(series, day);
+  const isRecent = zoneValue && zoneValue.latestDay > day - ZONE_WINDOW_DAYS;
+  return isRecent ? zoneValue.representativeValue : sliceSeries(series, day, Infinity)[0]?.value;
 }
 
 /** True while a user who is starting treatment is still above the range; the zone is then secondary. */
