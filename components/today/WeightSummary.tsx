@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { GoalQuestion } from './GoalQuestion';
 import { HoldOffer } from './HoldOffer';
 
 import { ZoneArtwork } from '@/components/artwork/ZoneArtwork';
@@ -139,6 +140,7 @@ export function WeightSummary() {
   const Headline = isLosingToGoal ? ProgressHeadline : ZoneHeadline;
   return (
     <Column gap="md">
+      <GoalQuestion weightKg={status.representativeValue} />
       <Headline status={status} zoneStatus={zoneStatus} />
       <Touchable accessibilityHint={t('today.openTrack')} onPress={() => router.navigate('/track')}>
         <MetricChart

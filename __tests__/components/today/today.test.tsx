@@ -50,6 +50,18 @@ test('a weight below the range is named and not praised', async () => {
   expect(screen.queryByText(/below where you started/)).toBeNull();
 });
 
+test('a weight far from the goal raises a question that opens the goal', async () => {
+  const app = await renderWithWeights([154]);
+  await pressControl('Check my goal');
+  expect(app.getPathname()).toBe('/goal');
+});
+
+test('the question about the goal can be dismissed', async () => {
+  await renderWithWeights([154]);
+  await pressControl(/^Dismiss: Is 70.0 kg the goal/);
+  expect(screen.queryByText('Check my goal')).toBeNull();
+});
+
 test('a yellow zone links to the plan', async () => {
   const app = await renderWithWeights([72]);
   await pressControl('See this week’s plan');

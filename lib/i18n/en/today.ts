@@ -21,6 +21,11 @@ export const today = {
   startingDetail: '{{source}}: {{value}}. {{goalDistance}}',
   openTrack: 'Open Track',
   seePlan: 'See this week’s plan',
+  goalQuestion: {
+    title: 'Is {{value}} the goal you meant?',
+    message: 'It is a long way from your weight, which can mean kilograms and pounds got mixed up.',
+    action: 'Check my goal',
+  },
   hold: {
     title: 'Level for four weeks',
     message:
