@@ -21,6 +21,7 @@ import {
   type ZoneStatus,
 } from '@/lib/core/insights/metricStatus';
 import { getZoneLimits } from '@/lib/core/insights/zone';
+import { toDayNumber } from '@/lib/core/model/localDate';
 import { formatDisplayValue, formatMeasurement, type WeightUnit } from '@/lib/core/model/units';
 import { useToday } from '@/lib/core/services/today';
 import {
@@ -33,6 +34,7 @@ import { t } from '@/lib/i18n';
 
 const CHART_DAY_COUNT = 30;
 const CHART_HEIGHT = 132;
+const MIN_OUTDATED_WEEKS = 2;
 
 type SummaryProps = { status: MetricStatus; zoneStatus: ZoneStatus };
 
@@ -106,6 +108,12 @@ function LossSinceStart({ status, zoneStatus }: SummaryProps) {
   );
 }
 
+function OutdatedWeightNote({ latestDay }: { latestDay: number }) {
+  const weekCount = Math.floor((toDayNumber(useToday()) - latestDay) / 7);
+  if (weekCount < MIN_OUTDATED_WEEKS) return null;
+  return <HintText color="text">{t('today.outdated', { weekCount })}</HintText>;
+}
+
 function FirstWeightPrompt() {
   const { unit } = useProfile();
   const goal = useCurrentGoal();
@@ -142,6 +150,7 @@ export function WeightSummary() {
     <Column gap="md">
       <GoalQuestion weightKg={status.representativeValue} />
       <Headline status={status} zoneStatus={zoneStatus} />
+      <OutdatedWeightNote latestDay={status.latestDay} />
       <Touchable accessibilityHint={t('today.openTrack')} onPress={() => router.navigate('/track')}>
         <MetricChart
           metric="weight"

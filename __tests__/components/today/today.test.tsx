@@ -39,6 +39,11 @@ test('an estimate from an earlier day shows its date', async () => {
   expect(screen.getByText('Estimate, from Fri 8 Jan')).toBeOnTheScreen();
 });
 
+test('a zone from a weight of weeks ago says so', async () => {
+  await renderWithWeights([70, ...Array(39).fill(null)]);
+  expect(screen.getByText(/You last weighed in 5 weeks ago/)).toBeOnTheScreen();
+});
+
 test('the loss since the start is shown', async () => {
   await renderWithWeights([70]);
   expect(screen.getByText('19.0 kg below where you started.')).toBeOnTheScreen();

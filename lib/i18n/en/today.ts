@@ -16,6 +16,7 @@ export const today = {
   atGoal: 'At your goal.',
   greenDays_one: '{{count}} day in green.',
   greenDays_other: '{{count}} days in green.',
+  outdated: 'You last weighed in {{weekCount}} weeks ago. A new weight brings this up to date.',
   belowStart: '{{difference}} below where you started.',
   sinceStart: 'Since you started',
   startingDetail: '{{source}}: {{value}}. {{goalDistance}}',
