@@ -24,7 +24,8 @@ export function TodayScreen() {
   const today = useToday();
   const { isWeightTrackingPaused } = useProfile();
   const hasUnreadableRecords = useStoreState((state) => state.unreadableCount > 0);
-  const week = Math.floor(Math.max(0, countDaysBetween(useCurrentPhase().date, today)) / 7) + 1;
+  const { phase, date: phaseDate } = useCurrentPhase();
+  const week = Math.floor(Math.max(0, countDaysBetween(phaseDate, today)) / 7) + 1;
 
   // A new log's counter-moves appear at the top.
   const scrollRef = useRef<ScrollView>(null);
@@ -35,7 +36,9 @@ export function TodayScreen() {
     <TabPage
       title={t('common.tabs.today')}
       trailing={
-        <HintText>{t('today.dateAndWeek', { date: formatShortDate(today, today), week })}</HintText>
+        <HintText align="right">
+          {t(`today.dateAndWeek.${phase}`, { date: formatShortDate(today, today), week })}
+        </HintText>
       }
       footer={<QuickActions />}
       scrollRef={scrollRef}

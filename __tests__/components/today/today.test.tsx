@@ -107,6 +107,11 @@ test('an alert that the weight is rising hides the hold offer', async () => {
   expect(screen.queryByText('Level for four weeks')).toBeNull();
 });
 
+test('the week number names the phase that it counts', async () => {
+  await renderApp({ demo: 'stable' });
+  expect(screen.getByText(/Stopped, week 9$/)).toBeOnTheScreen();
+});
+
 test('the date changes at midnight', async () => {
   await renderApp({ now: `${TODAY}T23:59` });
   await advanceTime(61_000);

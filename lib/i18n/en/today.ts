@@ -1,5 +1,10 @@
 export const today = {
-  dateAndWeek: '{{date}} · Week {{week}}',
+  dateAndWeek: {
+    starting: '{{date}}\nStarting, week {{week}}',
+    tapering: '{{date}}\nTapering, week {{week}}',
+    stopped: '{{date}}\nStopped, week {{week}}',
+    maintaining: '{{date}}\nMaintaining, week {{week}}',
+  },
   actions: { foodNoise: 'Food noise', checkIn: 'Check-in', weighIn: 'Weigh in' },
   empty: {
     title: 'Log your first weight to see your zone',
