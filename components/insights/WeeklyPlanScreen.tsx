@@ -17,6 +17,7 @@ import {
   type PlanAction,
   type PlanFactor,
 } from '@/lib/core/insights/plan';
+import type { Phase } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useCollections, useCurrentPhase } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
@@ -58,6 +59,11 @@ function describeReason({ factor, triggerLabel }: PlanAction, isBelowRange: bool
   return factor ? t(`insights.plan.${factor}.reason`) : t('insights.plan.defaultReason');
 }
 
+function describePrescriberAdvice(phase: Phase, isBelowRange: boolean): string {
+  if (isBelowRange) return t('insights.plan.prescriberBelowRange');
+  return t(phase === 'starting' ? 'insights.plan.prescriberStarting' : 'insights.plan.prescriber');
+}
+
 export function WeeklyPlanScreen() {
   const collections = useCollections();
   const { phase } = useCurrentPhase();
@@ -94,9 +100,7 @@ export function WeeklyPlanScreen() {
         ))}
       </Section>
       <Section title={t('insights.plan.prescriberTitle')} gap="sm">
-        <AppText>
-          {t(`insights.plan.${isBelowRange ? 'prescriberBelowRange' : 'prescriber'}`)}
-        </AppText>
+        <AppText>{describePrescriberAdvice(phase, isBelowRange)}</AppText>
         <HintText>{t('common.disclaimer')}</HintText>
         <TextButton
           label={t('insights.alert.seeMethod')}

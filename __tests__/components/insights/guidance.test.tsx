@@ -51,6 +51,11 @@ describe('the plan', () => {
     expect(screen.getAllByText('For your phase')).toHaveLength(3);
   });
 
+  test('in the starting phase, the prescriber advice names no zone', async () => {
+    await renderApp({ path: '/plan', demo: 'starting' });
+    expect(screen.getByText(/^Get in touch/)).not.toHaveTextContent(/zone/);
+  });
+
   test('below the range, says to talk to the prescriber about unintended loss', async () => {
     await renderApp({ path: '/plan', demo: 'belowRange' });
     expect(screen.getByText(/keep losing weight without meaning to/)).toBeOnTheScreen();

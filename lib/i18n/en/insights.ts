@@ -80,7 +80,9 @@ export const insights = {
     belowRangeReason: 'Because you’re below your range',
     prescriberTitle: 'When to talk to your prescriber',
     prescriber:
-      'Get in touch if your weight keeps rising for another month, if it moves up into the red zone, or if hunger or food noise is hard to live with. You don’t have to wait for any of these.',
+      'Get in touch if your weight keeps rising for another month, if it is above your yellow zone, or if hunger or food noise is hard to live with. You don’t have to wait for any of these.',
+    prescriberStarting:
+      'Get in touch if side effects bother you, if eating or drinking enough is hard, or if hunger or food noise is hard to live with. You don’t have to wait for any of these.',
     prescriberBelowRange:
       'Get in touch if you keep losing weight without meaning to, if eating enough is hard, or if you feel weak or unwell.',
   },
