@@ -7,7 +7,8 @@ import { Column, Row, Surface } from '@/components/ui/layout';
 import { findTrigger } from '@/lib/content/triggers';
 import { calculateWeeklyInsight, type WeekSummary } from '@/lib/core/insights/weeklyInsight';
 import type { LocalDate } from '@/lib/core/model/localDate';
-import { useCollections, useRecords } from '@/lib/core/store/hooks';
+import { formatMeasurement, isVisibleDifference, type WeightUnit } from '@/lib/core/model/units';
+import { useCollections, useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 
@@ -18,6 +19,13 @@ function describeChange({ meanIntensity, previousMeanIntensity }: WeekSummary): 
   if (change === 0) return t('insights.weekly.change.same');
   const difference = formatFigure(Math.abs(change));
   return t(`insights.weekly.change.${change > 0 ? 'louder' : 'quieter'}`, { difference });
+}
+
+function describeWeightChange({ weightChangeKg }: WeekSummary, unit: WeightUnit): string | null {
+  if (weightChangeKg === null) return null;
+  if (!isVisibleDifference(weightChangeKg, unit)) return t('insights.weekly.weight.same');
+  const difference = formatMeasurement('weight', Math.abs(weightChangeKg), unit);
+  return t(`insights.weekly.weight.${weightChangeKg > 0 ? 'up' : 'down'}`, { difference });
 }
 
 type FigureProps = { label: string; value: string; spokenValue?: string };
@@ -39,6 +47,7 @@ function Summary({ summary }: { summary: WeekSummary }) {
   const customTriggers = useRecords('customTriggers');
   const topTrigger = topTriggerId === null ? undefined : findTrigger(topTriggerId, customTriggers);
   const lines = [
+    describeWeightChange(summary, useProfile().unit),
     describeChange(summary),
     dominantHungerType && t(`insights.weekly.hungerType.${dominantHungerType}`),
     topTrigger && t('insights.weekly.topTrigger', { label: topTrigger.label }),

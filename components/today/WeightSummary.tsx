@@ -22,7 +22,12 @@ import {
 } from '@/lib/core/insights/metricStatus';
 import { getZoneLimits } from '@/lib/core/insights/zone';
 import { toDayNumber } from '@/lib/core/model/localDate';
-import { formatDisplayValue, formatMeasurement, type WeightUnit } from '@/lib/core/model/units';
+import {
+  formatDisplayValue,
+  formatMeasurement,
+  isVisibleDifference,
+  type WeightUnit,
+} from '@/lib/core/model/units';
 import { useToday } from '@/lib/core/services/today';
 import {
   useCollections,
@@ -37,10 +42,6 @@ const CHART_HEIGHT = 132;
 const MIN_OUTDATED_WEEKS = 2;
 
 type SummaryProps = { status: MetricStatus; zoneStatus: ZoneStatus };
-
-function isVisibleDifference(differenceKg: number, unit: WeightUnit): boolean {
-  return Number(formatDisplayValue('weight', Math.abs(differenceKg), unit)) > 0;
-}
 
 function describeGoalDistance(differenceKg: number, unit: WeightUnit): string {
   if (!isVisibleDifference(differenceKg, unit)) return t('today.atGoal');

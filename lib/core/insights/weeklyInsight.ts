@@ -2,6 +2,7 @@ import { calculateMeanIntensity } from './cravings';
 import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
 import { getMetricSeries } from './series';
 import { calculateMean } from './statistics';
+import { getZoneValue } from './zone';
 import { listDailyZones, listZoneTargets } from './zoneHistory';
 
 import {
@@ -12,7 +13,7 @@ import {
   toDayNumber,
 } from '@/lib/core/model/localDate';
 import type { Collections, HungerType } from '@/lib/core/model/records';
-import { sliceByDate } from '@/lib/core/model/sorted';
+import { findEffectiveEntry, sliceByDate } from '@/lib/core/model/sorted';
 
 const MIN_LOGGED_DAYS = 3;
 
@@ -24,6 +25,8 @@ export type WeekSummary = {
   topTriggerId: string | null;
   /** Also null while weight tracking is paused. */
   greenDayCount: number | null;
+  /** Replaces `greenDayCount` in a week of the starting phase without a green day. */
+  weightChangeKg: number | null;
   meanSleepHours: number | null;
 };
 
@@ -66,6 +69,24 @@ function countGreenDays({ measurements, goals, profiles }: Collections, weekStar
   return zones.some(Boolean) ? zones.filter((zone) => zone === 'green').length : null;
 }
 
+/** Compares the zone values of two Sundays; null unless both weeks have a weight. */
+function calculateWeightChange({ measurements }: Collections, weekStart: LocalDate) {
+  const series = getMetricSeries(measurements, 'weight');
+  const monday = toDayNumber(weekStart);
+  const previous = getZoneValue(series, monday - 1);
+  const current = getZoneValue(series, monday + 6);
+  if (!previous || !current || previous.latestDay < monday - 7) return null;
+  return current.representativeValue - previous.representativeValue;
+}
+
+function summarizeWeight(collections: Collections, weekStart: LocalDate) {
+  const greenDayCount = countGreenDays(collections, weekStart);
+  const phase = findEffectiveEntry(collections.phases, shiftDate(weekStart, 6))?.phase;
+  return phase === 'starting' && greenDayCount === 0
+    ? { greenDayCount: null, weightChangeKg: calculateWeightChange(collections, weekStart) }
+    : { greenDayCount, weightChangeKg: null };
+}
+
 export function calculateWeeklyInsight(
   collections: Collections,
   weekStart: LocalDate,
@@ -88,7 +109,7 @@ export function calculateWeeklyInsight(
     previousMeanIntensity: calculateMeanIntensity(previousLogs),
     dominantHungerType: findDominantHungerType(logs),
     topTriggerId: rankTriggers(logs)[0]?.triggerId ?? null,
-    greenDayCount: countGreenDays(collections, weekStart),
+    ...summarizeWeight(collections, weekStart),
     meanSleepHours: calculateMean(checkIns.map(({ sleepHours }) => sleepHours)),
   };
   return { weekStart, loggedDayCount, summary };

@@ -74,3 +74,8 @@ export function appendUnitSymbol(valueText: string, metric: Metric, unit: Weight
 export function formatMeasurement(metric: Metric, metricValue: number, unit: WeightUnit): string {
   return appendUnitSymbol(formatDisplayValue(metric, metricValue, unit), metric, unit);
 }
+
+/** True when `differenceKg` does not round to zero in `unit`. */
+export function isVisibleDifference(differenceKg: number, unit: WeightUnit): boolean {
+  return Number(formatDisplayValue('weight', Math.abs(differenceKg), unit)) > 0;
+}

@@ -156,6 +156,11 @@ export const insights = {
     greenDays: 'Days in green',
     greenDayCount: '{{count}} of 7',
     sleep: 'Sleep',
+    weight: {
+      up: 'Weight: {{difference}} up on the week before',
+      down: 'Weight: {{difference}} down on the week before',
+      same: 'Weight: the same as the week before',
+    },
     change: {
       louder: 'Food noise: {{difference}} up on the week before',
       quieter: 'Food noise: {{difference}} down on the week before',

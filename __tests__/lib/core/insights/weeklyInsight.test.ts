@@ -3,6 +3,7 @@ import {
   createCollections,
   createGoal,
   createLog,
+  createRamp,
   createReadings,
   createWalk,
   repeatValue,
@@ -52,6 +53,7 @@ test('a week reports food noise, hunger type, trigger, green days and sleep', ()
     dominantHungerType: 'emotional',
     topTriggerId: 'stress',
     greenDayCount: 4,
+    weightChangeKg: null,
     meanSleepHours: 6.75,
   });
 });
@@ -62,6 +64,15 @@ describe('green days', () => {
   test('a later goal does not change them', () => {
     const goals = [createGoal(70), createGoal(60, 2)];
     expect(summarizeLastWeek({ measurements, goals })?.greenDayCount).toBe(7);
+  });
+
+  test('give way to the weight change while starting far above the goal', () => {
+    const phases = [{ id: 'phase', updatedAt: 0, date: '2026-12-01', phase: 'starting' as const }];
+    const summary = summarizeLastWeek({
+      phases,
+      measurements: createReadings(createRamp(100, -0.1, 30)),
+    });
+    expect(summary).toMatchObject({ greenDayCount: null, weightChangeKg: expect.closeTo(-0.7) });
   });
 
   test('are hidden while weight tracking is paused', () => {
