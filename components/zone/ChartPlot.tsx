@@ -73,6 +73,12 @@ function MarkerLine({ x, label, scale }: { x: number; label?: string; scale: Cha
   );
 }
 
+/** Sparse readings lie on the line, so their dots must be wider than it. */
+function getDotRadius(readingCount: number): number {
+  if (readingCount > 60) return 1.8;
+  return readingCount > 15 ? 2.3 : 4;
+}
+
 // Victory injects `x`, `y` and `d`. Its own primitives would add an accessibility node per dot.
 function ReadingDot({
   x,
@@ -135,7 +141,7 @@ export const ChartPlot = memo(function ChartPlot({ data, scale, markers }: Props
           data={readings}
           y="reading"
           dataComponent={
-            <ReadingDot radius={readings.length > 60 ? 1.8 : 2.3} color={palette.text} />
+            <ReadingDot radius={getDotRadius(readings.length)} color={palette.text} />
           }
         />
       )}

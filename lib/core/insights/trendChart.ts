@@ -23,9 +23,10 @@ type ChartOptions = {
 };
 
 const MAX_POINT_COUNT = 120;
-/** Padding above and below the values, as a fraction of their spread or of the largest value. */
+/** Padding above and below the values, as a fraction of their spread. */
 const SPREAD_PADDING = 0.09;
-const MIN_PADDING = 0.007;
+/** The axis spans at least this fraction of the largest value, so that noise looks small. */
+const MIN_AXIS_SPAN = 0.07;
 
 function listPoints(series: DailySeries, firstDay: number, lastDay: number): ChartPoint[] {
   const readings = sliceSeries(series, firstDay, lastDay);
@@ -75,7 +76,8 @@ export function buildChartData(
   }
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
-  const padding = Math.max((highest - lowest) * SPREAD_PADDING, highest * MIN_PADDING);
+  const spread = highest - lowest;
+  const padding = Math.max(spread * SPREAD_PADDING, (highest * MIN_AXIS_SPAN - spread) / 2);
   const minValue = lowest - padding;
   // Far above the goal, the only band in view would be a solid red background.
   const visibleBands = bands.filter(({ target }) => getZoneLimits(target).yellowMax > minValue);
