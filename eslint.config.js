@@ -27,7 +27,16 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
-      'import/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The TypeScript compiler covers these; the rules parse every imported package.
       'import/namespace': 'off',
       'import/default': 'off',

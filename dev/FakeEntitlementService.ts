@@ -1,10 +1,11 @@
+import { addMonths, addYears } from 'date-fns';
+
 import {
   type Entitlement,
   type EntitlementService,
   type SubscriptionProduct,
   unavailableEntitlementService,
 } from '@/lib/core/services/entitlement';
-import { addMonths, addYears } from 'date-fns';
 
 import type { StandInOptions } from './standIns/options';
 

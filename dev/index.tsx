@@ -1,7 +1,8 @@
-import { AppRoot } from '@/components/root/AppRoot';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
+
+import { AppRoot } from '@/components/root/AppRoot';
 
 import { DialogHost } from './standIns/dialogs';
 

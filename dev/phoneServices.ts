@@ -1,11 +1,12 @@
+import Constants from 'expo-constants';
+
 import { createCommunityServer } from '@/lib/core/services/communityServer';
 import { createDeviceServices } from '@/lib/core/services/deviceServices';
 import type { Services } from '@/lib/core/services/services';
 import { loadNativeCloudSync } from '@/modules/cloud-sync';
-import Constants from 'expo-constants';
 
-import { createFakeEntitlementService } from './FakeEntitlementService';
 import { DEV_CONTACT_EMAIL, getDevApiUrl } from './communitySettings';
+import { createFakeEntitlementService } from './FakeEntitlementService';
 import { createScenarioCloud } from './standIns/cloudScenarios';
 import { consoleCrashReporter } from './standIns/crashReporter';
 

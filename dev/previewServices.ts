@@ -1,9 +1,10 @@
-import { type Clock, systemClock } from '@/lib/core/services/clock';
-import type { Services } from '@/lib/core/services/services';
-import type { KeyValueStorage } from '@/lib/core/services/storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parseISO } from 'date-fns';
 import { AccessibilityInfo, TextInput } from 'react-native';
+
+import { type Clock, systemClock } from '@/lib/core/services/clock';
+import type { Services } from '@/lib/core/services/services';
+import type { KeyValueStorage } from '@/lib/core/services/storage';
 
 import { DEMO_SCENARIOS, type DemoName } from './demo/scenarios';
 import { seedStorage } from './demo/seed';

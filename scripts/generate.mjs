@@ -2,7 +2,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-
 import openapiTypescript, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 
 /** Parses the Markdown that legal/ uses: one title, second-level headings, one line per block. */

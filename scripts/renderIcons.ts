@@ -1,10 +1,10 @@
 // Renders the app icon and the splash images. Run with `npx tsx scripts/renderIcons.ts`.
 import { chromium } from '@playwright/test';
 
-import { chromiumLaunchOptions } from './chromium';
-
 import { KEEL_PATHS } from '@/components/artwork/keelPaths';
 import { darkPalette, lightPalette } from '@/lib/theme/tokens';
+
+import { chromiumLaunchOptions } from './chromium';
 
 const SIZE = 1024;
 

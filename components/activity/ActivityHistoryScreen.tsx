@@ -2,16 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { getActivityTitle } from './activityTitle';
-
 import { HintText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
-import { SourceLinks } from '@/components/ui/SourceLinks';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
 import { listContentStyle, StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
+import { SourceLinks } from '@/components/ui/SourceLinks';
 import {
   type ActivityWeek,
   groupActivitiesByWeek,
@@ -25,6 +23,8 @@ import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate, formatRelativeDate } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
+
+import { getActivityTitle } from './activityTitle';
 
 function ActivityRow({ activity }: { activity: ActivityLog }) {
   const details = [formatRelativeDate(activity.date, useToday())];

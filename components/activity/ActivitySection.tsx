@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { WeeklyMinutes } from './WeeklyMinutes';
-
-import { Section } from '@/components/ui/Section';
 import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
+
+import { WeeklyMinutes } from './WeeklyMinutes';
 
 export function ActivitySection() {
   const minWidth = useIsLargeText() ? '100%' : 0;

@@ -3,19 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { type ActivityValues, createActivitySchema } from './activitySchema';
-import { getActivityTitle } from './activityTitle';
-
-import { EditSheet } from '@/components/forms/EditSheet';
 import { FormDateField, FormInput } from '@/components/forms/controlledFields';
+import { EditSheet } from '@/components/forms/EditSheet';
 import { useDeleteWithUndo } from '@/components/forms/useWrite';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToast } from '@/components/ui/toast';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { type ActivityValues, createActivitySchema } from './activitySchema';
+import { getActivityTitle } from './activityTitle';
 
 const PRESET_MINUTES = [10, 15, 20, 30, 45, 60];
 

@@ -2,8 +2,8 @@ import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, HintText } from '@/components/ui/AppText';
-import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row } from '@/components/ui/layout';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import {
   calculateWeeklyActivity,
   type DailyActivity,

@@ -1,9 +1,9 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { KEEL_PATHS } from './keelPaths';
-
 import { usePalette } from '@/lib/theme/palette';
 import { radii } from '@/lib/theme/tokens';
+
+import { KEEL_PATHS } from './keelPaths';
 
 /** The welcome picture: the app's boat, level on the water. */
 export function KeelMark({ height }: { height: number }) {

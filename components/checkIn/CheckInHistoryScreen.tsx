@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 
-import { describeRating } from './RatingField';
-
+import { AppButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MonthList } from '@/components/ui/MonthList';
-import { ValueTile } from '@/components/ui/ValueTile';
-import { AppButton } from '@/components/ui/buttons';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { ValueTile } from '@/components/ui/ValueTile';
 import type { CheckIn } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
+
+import { describeRating } from './RatingField';
 
 const HIGH_MOOD = 4;
 

@@ -4,10 +4,8 @@ import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { RatingField } from './RatingField';
-
-import { EditSheet } from '@/components/forms/EditSheet';
 import { FormDateField } from '@/components/forms/controlledFields';
+import { EditSheet } from '@/components/forms/EditSheet';
 import { createPastDateSchema } from '@/components/forms/fieldSchemas';
 import { useDeleteWithUndo, useWrite } from '@/components/forms/useWrite';
 import { Field } from '@/components/ui/Field';
@@ -19,6 +17,8 @@ import { useToday } from '@/lib/core/services/today';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
+
+import { RatingField } from './RatingField';
 
 const DEFAULT_SLEEP_HOURS = 7;
 const SLEEP_STEP_HOURS = 0.5;

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { t } from '@/lib/i18n';
 
 const RATINGS = [1, 2, 3, 4, 5] as const;

@@ -3,10 +3,10 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { type PropsWithChildren, useEffect, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { CommunitySessionContext } from './sessionContext';
-
 import { CommunitySession } from '@/lib/core/community/session';
 import { useServices } from '@/lib/core/services/context';
+
+import { CommunitySessionContext } from './sessionContext';
 
 /** Provides the community session. Its only request is a pending identity deletion. */
 export function CommunityRoot({ children }: PropsWithChildren) {

@@ -3,19 +3,19 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PostList } from './PostList';
-import { useFeedQuery, useIdentity, useLiveEvents, useVisiblePosts } from './queries';
-import { useHeldPosts } from './useHeldPosts';
-
 import { HintText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton, IconButton, TextButton, trailingIconStyle } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/layout';
 import { TabPage } from '@/components/ui/pages';
 import { listPosts } from '@/lib/core/community/postPages';
 import type { Post } from '@/lib/core/community/types';
 import { t } from '@/lib/i18n';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { PostList } from './PostList';
+import { useFeedQuery, useIdentity, useLiveEvents, useVisiblePosts } from './queries';
+import { useHeldPosts } from './useHeldPosts';
 
 const openComposer = () => router.navigate('/compose');
 

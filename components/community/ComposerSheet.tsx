@@ -1,26 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { RulesText } from './RulesScreen';
-import { useIdentity } from './queries';
-import { useCommunitySession } from './sessionContext';
-import { useComposer } from './useComposer';
-
 import { useFormWrite } from '@/components/forms/useWrite';
 import { AppText, HintText } from '@/components/ui/AppText';
+import { AppButton } from '@/components/ui/buttons';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { ErrorText, Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { LabeledInput } from '@/components/ui/LabeledInput';
-import { AppButton } from '@/components/ui/buttons';
 import { Row, Surface } from '@/components/ui/layout';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { communityStateValue } from '@/lib/core/community/localState';
 import { MAX_POST_LENGTH, POST_TAGS, type PostTag } from '@/lib/core/community/types';
 import { countCodePoints } from '@/lib/core/model/text';
 import { useIsOnline } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { useIdentity } from './queries';
+import { RulesText } from './RulesScreen';
+import { useCommunitySession } from './sessionContext';
+import { useComposer } from './useComposer';
 
 function RulesStep({ onAccept }: { onAccept(): Promise<void> }) {
   const { runWrite, errorMessage } = useFormWrite();

@@ -1,10 +1,10 @@
-import { useMutedHandles } from './queries';
-
+import { AppButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { AppButton } from '@/components/ui/buttons';
 import { useIsOnline } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
+
+import { useMutedHandles } from './queries';
 
 const PROBLEM_ICONS = { offline: 'cloud-offline-outline', unreachable: 'server-outline' } as const;
 

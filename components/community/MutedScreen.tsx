@@ -1,15 +1,15 @@
+import { TextButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/layout';
+import { StackPage } from '@/components/ui/pages';
+import { ListRow } from '@/components/ui/rows';
+import { t } from '@/lib/i18n';
+
 import { Avatar } from './Avatar';
 import { ConnectionEmptyState, useConnectionProblem } from './ConnectionState';
 import { PostSkeleton } from './PostSkeleton';
 import { useMutedHandles } from './queries';
 import { useMuting } from './useMuting';
-
-import { EmptyState } from '@/components/ui/EmptyState';
-import { TextButton } from '@/components/ui/buttons';
-import { Column } from '@/components/ui/layout';
-import { StackPage } from '@/components/ui/pages';
-import { ListRow } from '@/components/ui/rows';
-import { t } from '@/lib/i18n';
 
 function MutedList() {
   const { mutedHandles: handles } = useMutedHandles();

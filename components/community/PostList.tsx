@@ -2,11 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ConnectionEmptyState, ConnectionNotice, useConnectionProblem } from './ConnectionState';
-import { PostRow } from './PostRow';
-import { PostSkeleton } from './PostSkeleton';
-import { type PostsQuery, useIdentity } from './queries';
-
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { listContentStyle } from '@/components/ui/pages';
@@ -14,6 +9,11 @@ import { useNow } from '@/components/ui/useNow';
 import type { PostPages } from '@/lib/core/community/postPages';
 import type { Post } from '@/lib/core/community/types';
 import { spacing } from '@/lib/theme/tokens';
+
+import { ConnectionEmptyState, ConnectionNotice, useConnectionProblem } from './ConnectionState';
+import { PostRow } from './PostRow';
+import { PostSkeleton } from './PostSkeleton';
+import { type PostsQuery, useIdentity } from './queries';
 
 const AGE_REFRESH_INTERVAL_MS = 60_000;
 /** With fewer visible posts, further pages load without scrolling, up to `MAX_AUTOMATIC_PAGE_COUNT`. */

@@ -3,10 +3,6 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from './Avatar';
-import { ReactionButton } from './ReactionButton';
-import { usePostMenu } from './usePostMenu';
-
 import { AppText } from '@/components/ui/AppText';
 import { IconButton, TextButton, trailingIconStyle } from '@/components/ui/buttons';
 import { Column, Divider, Row } from '@/components/ui/layout';
@@ -16,6 +12,10 @@ import { toLocalDate } from '@/lib/core/model/localDate';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
+
+import { Avatar } from './Avatar';
+import { ReactionButton } from './ReactionButton';
+import { usePostMenu } from './usePostMenu';
 
 function formatPostAge(postTime: number, now: number): string {
   const minutes = differenceInMinutes(now, postTime);

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { useReaction } from './useReaction';
-
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { Row } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Post, ReactionKind } from '@/lib/core/community/types';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { useReaction } from './useReaction';
 
 const ICON_NAMES = { heart: 'heart', clap: 'hand-left', strong: 'barbell' } as const;
 

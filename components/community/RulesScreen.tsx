@@ -2,9 +2,9 @@ import { openURL } from 'expo-linking';
 
 import { LegalDocumentText } from '@/components/legal/LegalDocumentModal';
 import { AppText } from '@/components/ui/AppText';
+import { StackPage } from '@/components/ui/pages';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
-import { StackPage } from '@/components/ui/pages';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 

@@ -2,17 +2,17 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 
-import { PostList } from './PostList';
-import { useIdentity, useLiveEvents, useThreadQuery, useVisiblePosts } from './queries';
-import { useCommunitySession } from './sessionContext';
-
 import { HintText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { StackPage } from '@/components/ui/pages';
 import type { PostPages } from '@/lib/core/community/postPages';
 import type { Post } from '@/lib/core/community/types';
 import { t } from '@/lib/i18n';
+
+import { PostList } from './PostList';
+import { useIdentity, useLiveEvents, useThreadQuery, useVisiblePosts } from './queries';
+import { useCommunitySession } from './sessionContext';
 
 function UnavailableThread() {
   return (

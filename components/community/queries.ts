@@ -1,8 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { useCommunitySession } from './sessionContext';
-
 import type { CommunityApi } from '@/lib/core/community/api';
 import { hasErrorCode } from '@/lib/core/community/errors';
 import { communityStateValue } from '@/lib/core/community/localState';
@@ -11,6 +9,8 @@ import { queryKeys } from '@/lib/core/community/queryClient';
 import type { Post, PostPage } from '@/lib/core/community/types';
 import { useIsOnline } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
+
+import { useCommunitySession } from './sessionContext';
 
 const PAGING_OPTIONS = {
   initialPageParam: undefined as string | undefined,

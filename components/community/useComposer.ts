@@ -1,9 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
-import { describeRequestError } from './errorMessages';
-import { useCommunitySession } from './sessionContext';
-
 import { createTextSchema } from '@/components/forms/fieldSchemas';
 import { useWrite } from '@/components/forms/useWrite';
 import { useToast } from '@/components/ui/toast';
@@ -14,6 +11,9 @@ import { MAX_POST_LENGTH, type NewPost } from '@/lib/core/community/types';
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { describeRequestError } from './errorMessages';
+import { useCommunitySession } from './sessionContext';
 
 const FIRST_POST_BADGE_ID = 'firstPost';
 

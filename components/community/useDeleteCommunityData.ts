@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { useCommunitySession } from './sessionContext';
-
 import { communityDraftsValue, communityStateValue } from '@/lib/core/community/localState';
 import type { DeviceValue } from '@/lib/core/store/deviceValue';
 import { useRecordStore } from '@/lib/core/store/hooks';
+
+import { useCommunitySession } from './sessionContext';
 
 const DEVICE_VALUES: DeviceValue<unknown>[] = [communityDraftsValue, communityStateValue];
 

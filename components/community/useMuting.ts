@@ -1,7 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useCommunitySession } from './sessionContext';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { useToast } from '@/components/ui/toast';
 import { communityStateValue } from '@/lib/core/community/localState';
@@ -9,6 +7,8 @@ import { queryKeys } from '@/lib/core/community/queryClient';
 import type { Post } from '@/lib/core/community/types';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { useCommunitySession } from './sessionContext';
 
 /** Changes the local list at once and then tells the server. The functions never reject. */
 export function useMuting() {

@@ -1,7 +1,3 @@
-import { useErrorToast } from './errorMessages';
-import { useCommunitySession } from './sessionContext';
-import { useMuting } from './useMuting';
-
 import { useToast } from '@/components/ui/toast';
 import { communityStateValue } from '@/lib/core/community/localState';
 import type { Post } from '@/lib/core/community/types';
@@ -9,6 +5,10 @@ import { useServices } from '@/lib/core/services/context';
 import type { DialogOption } from '@/lib/core/services/dialogs';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { useErrorToast } from './errorMessages';
+import { useCommunitySession } from './sessionContext';
+import { useMuting } from './useMuting';
 
 /** Returns a function that offers Delete for the user's own post, or Report and Mute. */
 export function usePostMenu(post: Post): () => Promise<void> {

@@ -1,9 +1,9 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 
+import type { Post, ReactionKind } from '@/lib/core/community/types';
+
 import { useErrorToast } from './errorMessages';
 import { useCommunitySession } from './sessionContext';
-
-import type { Post, ReactionKind } from '@/lib/core/community/types';
 
 type ReactionState = { isActive: boolean; count: number };
 type ReactionRequest = ReactionState & { postId: string; kind: ReactionKind };

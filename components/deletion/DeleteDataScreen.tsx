@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 
-import { useRequestDeletion } from './deletionContext';
-
 import { HintText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
 import { useIsOnline, useServices } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { foundGenerationValue, syncLinkValue } from '@/lib/core/sync/syncState';
 import { t } from '@/lib/i18n';
+
+import { useRequestDeletion } from './deletionContext';
 
 /** Says which iCloud data the deletion covers. Renders nothing if this phone knows of none. */
 function CloudRow() {

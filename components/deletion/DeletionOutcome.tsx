@@ -1,16 +1,16 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, ScrollView } from 'react-native';
 
-import { useIsIdentityDeletionPending } from './useIsIdentityDeletionPending';
-
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useServices } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { isErasingValue, pendingDeletionsValue } from '@/lib/core/sync/syncState';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { spacing } from '@/lib/theme/tokens';
+
+import { useIsIdentityDeletionPending } from './useIsIdentityDeletionPending';
 
 export type DeletionPhase = 'running' | 'failed' | 'done';
 

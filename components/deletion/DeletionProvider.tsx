@@ -1,8 +1,5 @@
 import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
 
-import { DeletionOutcome, type DeletionPhase } from './DeletionOutcome';
-import { DeletionContext } from './deletionContext';
-
 import { useDeleteCommunityData } from '@/components/community/useDeleteCommunityData';
 import { useSyncEngine } from '@/components/sync/syncContext';
 import { useServices } from '@/lib/core/services/context';
@@ -10,6 +7,9 @@ import { useRecordStore } from '@/lib/core/store/hooks';
 import { deleteAllData } from '@/lib/core/sync/deleteAllData';
 import { isErasingValue } from '@/lib/core/sync/syncState';
 import { t } from '@/lib/i18n';
+
+import { DeletionContext } from './deletionContext';
+import { DeletionOutcome, type DeletionPhase } from './DeletionOutcome';
 
 /** Replaces the app while a deletion runs, and resumes one that a relaunch interrupted. */
 export function DeletionProvider({ children }: PropsWithChildren) {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { SourceLinks } from '@/components/ui/SourceLinks';
 import { IconButton, trailingIconStyle } from '@/components/ui/buttons';
 import { Column, Divider, Row, Surface } from '@/components/ui/layout';
+import { SourceLinks } from '@/components/ui/SourceLinks';
 import type { CounterMove } from '@/lib/content/triggers';
 import { t } from '@/lib/i18n';
 

@@ -1,10 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns';
 
-import { CounterMoveCard } from './CounterMoveCard';
-import { CounterMoveTimer } from './CounterMoveTimer';
-import { HelpQuestion } from './HelpQuestion';
-import { activeCounterMoves } from './activeCounterMoves';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
@@ -13,6 +8,11 @@ import { findTrigger, PHYSICAL_HUNGER_MOVE, type Trigger } from '@/lib/content/t
 import { useServices } from '@/lib/core/services/context';
 import { useDeviceValue, useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { activeCounterMoves } from './activeCounterMoves';
+import { CounterMoveCard } from './CounterMoveCard';
+import { CounterMoveTimer } from './CounterMoveTimer';
+import { HelpQuestion } from './HelpQuestion';
 
 const PHYSICAL_CARD_ID = 'physicalHunger';
 

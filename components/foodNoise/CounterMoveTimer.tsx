@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { ProgressRing } from '@/components/ui/ProgressRing';
 import { TextButton } from '@/components/ui/buttons';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { useNow } from '@/components/ui/useNow';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';

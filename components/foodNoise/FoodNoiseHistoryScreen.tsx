@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
+import { AppButton, TextButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MonthList } from '@/components/ui/MonthList';
-import { ValueTile } from '@/components/ui/ValueTile';
-import { AppButton, TextButton } from '@/components/ui/buttons';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { ValueTile } from '@/components/ui/ValueTile';
 import { findTrigger } from '@/lib/content/triggers';
 import type { FoodNoiseLog } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';

@@ -3,27 +3,27 @@ import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
-import { IntensitySlider } from './IntensitySlider';
-import { LogTimeField } from './LogTimeField';
-import { TriggerPicker } from './TriggerPicker';
-import { useFoodNoiseForm } from './useFoodNoiseForm';
-
-import { SaveBar } from '@/components/forms/SaveBar';
 import { FormInput } from '@/components/forms/controlledFields';
+import { SaveBar } from '@/components/forms/SaveBar';
 import { useDeleteWithUndo, useFormWrite } from '@/components/forms/useWrite';
 import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Touchable } from '@/components/ui/Touchable';
 import { Row } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { HUNGER_TYPES } from '@/lib/core/model/records';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
+
+import { IntensitySlider } from './IntensitySlider';
+import { LogTimeField } from './LogTimeField';
+import { TriggerPicker } from './TriggerPicker';
+import { useFoodNoiseForm } from './useFoodNoiseForm';
 
 const HUNGER_OPTIONS = HUNGER_TYPES.map((value) => ({
   value,

@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
 
-import { type LocalTime, toInstant, toLocalTime } from './useFoodNoiseForm';
-
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';
 import { toLocalDate, toStartOfDay } from '@/lib/core/model/localDate';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { t } from '@/lib/i18n';
+
+import { type LocalTime, toInstant, toLocalTime } from './useFoodNoiseForm';
 
 export function LogTimeField() {
   const { DatePicker } = useServices();

@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
 
-import { TriggerFields } from './TriggerFields';
-
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';
 import { BUILT_IN_TRIGGERS } from '@/lib/content/triggers';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { TriggerFields } from './TriggerFields';
 
 /** Chips for the form's `triggerIds`. An archived trigger shows only if it is in `storedTriggerIds`. */
 export function TriggerPicker({ storedTriggerIds }: { storedTriggerIds: readonly string[] }) {

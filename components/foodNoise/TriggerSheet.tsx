@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createTriggerSchema, TriggerFields } from './TriggerFields';
-
 import { EditSheet } from '@/components/forms/EditSheet';
 import { SwitchRow } from '@/components/ui/rows';
 import { useServices } from '@/lib/core/services/context';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { createTriggerSchema, TriggerFields } from './TriggerFields';
 
 /** Route parameter: `id` edits that custom trigger. */
 export function TriggerSheet() {

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
-import { CounterMoveCard } from './CounterMoveCard';
-
 import { HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/buttons';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { BUILT_IN_TRIGGERS } from '@/lib/content/triggers';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { CounterMoveCard } from './CounterMoveCard';
 
 export function TriggersScreen() {
   const customTriggers = useRecords('customTriggers');

@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createTriggerSchema } from './TriggerFields';
-import { activeCounterMoves, createActiveCounterMoves } from './activeCounterMoves';
-
 import { createTextSchema } from '@/components/forms/fieldSchemas';
 import { toLocalDate, toStartOfDay } from '@/lib/core/model/localDate';
 import { type FoodNoiseLog, HUNGER_TYPES, MAX_NOTE_LENGTH } from '@/lib/core/model/records';
 import { useServices } from '@/lib/core/services/context';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { activeCounterMoves, createActiveCounterMoves } from './activeCounterMoves';
+import { createTriggerSchema } from './TriggerFields';
 
 export type LocalTime = Pick<FoodNoiseLog, 'date' | 'hour' | 'minute'>;
 

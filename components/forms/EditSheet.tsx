@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { type FieldValues, FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
 
-import { SaveBar } from './SaveBar';
-import { useFormWrite } from './useWrite';
-
 import { FormSheet } from '@/components/ui/FormSheet';
 import { useCloseSheet } from '@/components/ui/useCloseSheet';
+
+import { SaveBar } from './SaveBar';
+import { useFormWrite } from './useWrite';
 
 type Props<Input extends FieldValues, Output> = PropsWithChildren<{
   title: string;

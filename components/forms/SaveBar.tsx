@@ -1,10 +1,10 @@
-import type { FormWrite } from './useWrite';
-
-import { ErrorText } from '@/components/ui/Field';
 import { AppButton } from '@/components/ui/buttons';
+import { ErrorText } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';
 import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { t } from '@/lib/i18n';
+
+import type { FormWrite } from './useWrite';
 
 type Props = {
   formWrite: FormWrite;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { BADGE_DRAWINGS } from './badgeDrawings';
-
 import { usePalette } from '@/lib/theme/palette';
+
+import { BADGE_DRAWINGS } from './badgeDrawings';
 
 const TINT_OPACITY = 0.55;
 /** Scales the frame about its centre to draw the inner rim. */

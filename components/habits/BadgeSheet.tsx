@@ -1,15 +1,15 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
+import { AppText } from '@/components/ui/AppText';
+import { AppButton } from '@/components/ui/buttons';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Column } from '@/components/ui/layout';
+import { useCloseSheet } from '@/components/ui/useCloseSheet';
+import { t } from '@/lib/i18n';
+
 import { BadgeArtwork } from './BadgeArtwork';
 import { BadgeStatus } from './BadgeStatus';
 import { useHabitSummary } from './useHabitSummary';
-
-import { AppText } from '@/components/ui/AppText';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { useCloseSheet } from '@/components/ui/useCloseSheet';
-import { AppButton } from '@/components/ui/buttons';
-import { Column } from '@/components/ui/layout';
-import { t } from '@/lib/i18n';
 
 const ARTWORK_SIZE = 168;
 

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { BadgeArtwork } from './BadgeArtwork';
-
 import { AppText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/buttons';
 import { Section } from '@/components/ui/Section';
 import { Touchable } from '@/components/ui/Touchable';
-import { TextButton } from '@/components/ui/buttons';
 import type { Badge } from '@/lib/core/insights/badges';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
+
+import { BadgeArtwork } from './BadgeArtwork';
 
 const ARTWORK_SIZE = 68;
 const TILE_WIDTH = 84;

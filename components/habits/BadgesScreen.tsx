@@ -1,11 +1,11 @@
-import { BadgeArtwork } from './BadgeArtwork';
-import { BadgeStatus } from './BadgeStatus';
-import { useHabitSummary } from './useHabitSummary';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Column, Divider, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { t } from '@/lib/i18n';
+
+import { BadgeArtwork } from './BadgeArtwork';
+import { BadgeStatus } from './BadgeStatus';
+import { useHabitSummary } from './useHabitSummary';
 
 const ARTWORK_SIZE = 72;
 

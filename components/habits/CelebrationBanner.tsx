@@ -8,8 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BadgeArtwork } from './BadgeArtwork';
-
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
@@ -18,6 +16,8 @@ import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { motion, radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { BadgeArtwork } from './BadgeArtwork';
 
 /** Lets the sheet close and the haptic of the save finish first. */
 const START_DELAY_MS = 400;

@@ -1,9 +1,9 @@
+import { useReminderScheduling, useReminderTaps } from '@/components/reminders/reminderEffects';
+
 import { CelebrationBanner } from './CelebrationBanner';
 import { useBadgeAwards } from './useBadgeAwards';
 import { useCelebrationQueue } from './useCelebrationQueue';
 import { useReviewPrompt } from './useReviewPrompt';
-
-import { useReminderScheduling, useReminderTaps } from '@/components/reminders/reminderEffects';
 
 export function HabitEffects() {
   const { achievement, advanceQueue } = useCelebrationQueue();

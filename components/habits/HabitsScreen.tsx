@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 
-import { BadgeShelf } from './BadgeShelf';
-import { MilestoneList } from './MilestoneList';
-import { StreakCards } from './StreakCards';
-import { StreakSummary } from './StreakSummary';
-import { useHabitSummary } from './useHabitSummary';
-
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { InsightsSection } from '@/components/insights/InsightsSection';
 import { IconButton, trailingIconStyle } from '@/components/ui/buttons';
 import { TabPage } from '@/components/ui/pages';
 import { UnfinishedWorkoutNotice } from '@/components/workouts/UnfinishedWorkoutNotice';
 import { t } from '@/lib/i18n';
+
+import { BadgeShelf } from './BadgeShelf';
+import { MilestoneList } from './MilestoneList';
+import { StreakCards } from './StreakCards';
+import { StreakSummary } from './StreakSummary';
+import { useHabitSummary } from './useHabitSummary';
 
 export function HabitsScreen() {
   const summary = useHabitSummary();

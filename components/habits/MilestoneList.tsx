@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { Column, Divider, Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
 import type { MilestoneTrack } from '@/lib/core/insights/milestones';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';

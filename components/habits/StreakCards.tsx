@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { canStartComeback } from './streakText';
-
 import { AppText } from '@/components/ui/AppText';
-import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Column, Row, Surface } from '@/components/ui/layout';
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { ListRow } from '@/components/ui/rows';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { BADGE_TARGETS, findNextStreakTarget } from '@/lib/core/insights/badges';
@@ -16,6 +14,8 @@ import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
 import { usePalette } from '@/lib/theme/palette';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
+import { canStartComeback } from './streakText';
 
 const RING_SIZE = 104;
 

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 
+import { useReminderPermission } from '@/components/reminders/useReminderPermission';
+import { HintText } from '@/components/ui/AppText';
+import { TextButton } from '@/components/ui/buttons';
+import { Section } from '@/components/ui/Section';
+import { t } from '@/lib/i18n';
+
 import { StreakStrip } from './StreakStrip';
 import { describeStreak } from './streakText';
 import { useHabitSummary } from './useHabitSummary';
-
-import { useReminderPermission } from '@/components/reminders/useReminderPermission';
-import { HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
-import { TextButton } from '@/components/ui/buttons';
-import { t } from '@/lib/i18n';
 
 /** The reminder link shows for this many days from the first log. */
 const REMINDER_OFFER_DAYS = 7;

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { useHabitSummary } from './useHabitSummary';
-
 import { fromDayNumber, toStartOfDay } from '@/lib/core/model/localDate';
 import { useServices } from '@/lib/core/services/context';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
+
+import { useHabitSummary } from './useHabitSummary';
 
 /** Dating a badge at midday keeps its date through a change of time zone. */
 const MIDDAY_HOUR = 12;

@@ -1,8 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 
-import { useHabitSummary } from './useHabitSummary';
-
 import {
   type Achievement,
   countHistoryRecords,
@@ -12,6 +10,8 @@ import {
 import { useServices } from '@/lib/core/services/context';
 import { defineDeviceValue } from '@/lib/core/store/deviceValue';
 import { useRecordStore, useStoreState } from '@/lib/core/store/hooks';
+
+import { useHabitSummary } from './useHabitSummary';
 
 /** Null until the first launch with a profile, whose existing achievements are not celebrated. */
 const seenAchievementIds = defineDeviceValue(

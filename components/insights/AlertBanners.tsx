@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 
-import { describeContext, describeRise } from './describeAlert';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { findLeadingAlert, listAlerts, type ReboundAlert } from '@/lib/core/insights/alerts';
 import { useToday } from '@/lib/core/services/today';
 import {
@@ -17,6 +15,8 @@ import {
 } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
+
+import { describeContext, describeRise } from './describeAlert';
 
 function SettlingRow({ metric, hasRecentReading }: ReboundAlert) {
   const key = hasRecentReading ? 'insights.alert.settling' : 'insights.alert.stale';

@@ -1,15 +1,9 @@
 import { router } from 'expo-router';
 
-import { HeatGrid } from './HeatGrid';
-import { ShareBar } from './ShareBar';
-import { TopTriggers } from './TopTriggers';
-import { formatFigure } from './formatFigure';
-import { BLOCKS, WEEKDAYS } from './gridLabels';
-
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
 import {
   BLOCK_HOURS,
   buildHeatGrid,
@@ -23,6 +17,12 @@ import { useToday } from '@/lib/core/services/today';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { fontFamilies } from '@/lib/theme/tokens';
+
+import { formatFigure } from './formatFigure';
+import { BLOCKS, WEEKDAYS } from './gridLabels';
+import { HeatGrid } from './HeatGrid';
+import { ShareBar } from './ShareBar';
+import { TopTriggers } from './TopTriggers';
 
 type Props = { logs: readonly FoodNoiseLog[] };
 

@@ -1,14 +1,10 @@
 import { router } from 'expo-router';
 
-import { CravingPatterns } from './CravingPatterns';
-import { HeatGrid } from './HeatGrid';
-import { ShareBar } from './ShareBar';
-
-import { PremiumGate } from '@/components/premium/PremiumGate';
 import { useIsPremium } from '@/components/premium/entitlementState';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { AppButton } from '@/components/ui/buttons';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import {
@@ -21,6 +17,10 @@ import { useToday } from '@/lib/core/services/today';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
+
+import { CravingPatterns } from './CravingPatterns';
+import { HeatGrid } from './HeatGrid';
+import { ShareBar } from './ShareBar';
 
 type Props = { logs: readonly FoodNoiseLog[] };
 

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn } from 'react-native-reanimated';
 
-import { BLOCKS, SHORT_WEEKDAYS, WEEKDAYS } from './gridLabels';
-import { getHeatStyle } from './heatScale';
-
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/layout';
 import type { HeatCell } from '@/lib/core/insights/cravings';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { motion, spacing } from '@/lib/theme/tokens';
+
+import { BLOCKS, SHORT_WEEKDAYS, WEEKDAYS } from './gridLabels';
+import { getHeatStyle } from './heatScale';
 
 const STAGGER_MS = 18;
 /** Eight columns cannot grow with Dynamic Type; VoiceOver reads each row instead. */

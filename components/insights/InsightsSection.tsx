@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 
-import { WeeklyInsightCard } from './WeeklyInsightCard';
-
 import { HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/buttons';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { listRecentLogs, MIN_CRAVINGS_LOG_COUNT } from '@/lib/core/insights/cravings';
 import { listPastWeekStarts } from '@/lib/core/insights/weeklyInsight';
 import { useToday } from '@/lib/core/services/today';
 import { useCollections } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { WeeklyInsightCard } from './WeeklyInsightCard';
 
 const WEEK_COUNT = 2;
 

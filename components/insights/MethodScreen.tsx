@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
-import { SourceLinks } from '@/components/ui/SourceLinks';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
+import { SourceLinks } from '@/components/ui/SourceLinks';
 import { POSSIBLE_KG_PER_WEEK } from '@/lib/core/insights/rebound';
 import { getZoneLimits, type Zone } from '@/lib/core/insights/zone';
 import {

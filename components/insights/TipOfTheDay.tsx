@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
-import { SourceLinks } from '@/components/ui/SourceLinks';
 import { TextButton } from '@/components/ui/buttons';
 import { Column, Row, Surface } from '@/components/ui/layout';
+import { SourceLinks } from '@/components/ui/SourceLinks';
 import { getTipOfTheDay } from '@/lib/content/tips';
 import { useToday } from '@/lib/core/services/today';
 import { useCurrentPhase, useProfile } from '@/lib/core/store/hooks';

@@ -1,8 +1,8 @@
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
-import { SourceLinks } from '@/components/ui/SourceLinks';
 import { Column, Divider } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
+import { Section } from '@/components/ui/Section';
+import { SourceLinks } from '@/components/ui/SourceLinks';
 import { listTips } from '@/lib/content/tips';
 import { TIP_TOPICS } from '@/lib/content/tips/tip';
 import { useCurrentPhase, useProfile } from '@/lib/core/store/hooks';

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import { formatFigure } from './formatFigure';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Column, Row, Surface } from '@/components/ui/layout';
 import { findTrigger } from '@/lib/content/triggers';
@@ -11,6 +9,8 @@ import { formatMeasurement, isVisibleDifference, type WeightUnit } from '@/lib/c
 import { useCollections, useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
+
+import { formatFigure } from './formatFigure';
 
 function describeChange({ meanIntensity, previousMeanIntensity }: WeekSummary): string | null {
   if (meanIntensity === null || previousMeanIntensity === null) return null;

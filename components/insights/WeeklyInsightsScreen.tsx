@@ -2,8 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { WeeklyInsightCard } from './WeeklyInsightCard';
-
 import { EmptyState } from '@/components/ui/EmptyState';
 import { listContentStyle, StackPage } from '@/components/ui/pages';
 import { listPastWeekStarts } from '@/lib/core/insights/weeklyInsight';
@@ -11,6 +9,8 @@ import { useToday } from '@/lib/core/services/today';
 import { useCollections } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
+
+import { WeeklyInsightCard } from './WeeklyInsightCard';
 
 function CardGap() {
   return <View style={{ height: spacing.md }} />;

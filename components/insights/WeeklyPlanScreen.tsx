@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { formatFigure } from './formatFigure';
-
 import { CounterMoveCard } from '@/components/foodNoise/CounterMoveCard';
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/buttons';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import {
   buildWeeklyPlan,
   type FactorChange,
@@ -21,6 +19,8 @@ import type { Phase } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useCollections, useCurrentPhase } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { formatFigure } from './formatFigure';
 
 const FACTOR_ICONS: Record<PlanFactor, IconName> = {
   foodNoise: 'pulse-outline',

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { LegalDocumentModal, type LegalDocumentName } from './LegalDocumentModal';
-
 import { TextButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
 import { t } from '@/lib/i18n';
+
+import { LegalDocumentModal, type LegalDocumentName } from './LegalDocumentModal';
 
 export function LegalLinks() {
   const [openDocument, setOpenDocument] = useState<LegalDocumentName | null>(null);

@@ -9,10 +9,10 @@ import { UnitPicker } from '@/components/setup/GoalFields';
 import { PHASE_ICONS } from '@/components/setup/PhaseFields';
 import { SyncRow } from '@/components/sync/SyncRow';
 import { AppText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/layout';
 import { TabPage } from '@/components/ui/pages';
 import { ListRow, SwitchRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { type Profile, PROFILE_ID } from '@/lib/core/model/records';
 import { formatMeasurement } from '@/lib/core/model/units';
 import {

@@ -1,5 +1,3 @@
-import { OnboardingPage } from './OnboardingPage';
-
 import { KeelMark } from '@/components/artwork/KeelMark';
 import { useWrite } from '@/components/forms/useWrite';
 import { LegalLinks } from '@/components/legal/LegalLinks';
@@ -9,6 +7,8 @@ import { PROFILE_ID } from '@/lib/core/model/records';
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { OnboardingPage } from './OnboardingPage';
 
 export function ConsentUpdateScreen() {
   const store = useRecordStore();

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { OnboardingPage } from './OnboardingPage';
-import { WelcomeStep } from './WelcomeStep';
-import { useOnboardingForm } from './useOnboardingForm';
-
 import { useFormWrite } from '@/components/forms/useWrite';
 import { GoalFields, UnitPicker } from '@/components/setup/GoalFields';
 import { MedicationFields } from '@/components/setup/MedicationFields';
 import { PhaseFields } from '@/components/setup/PhaseFields';
 import { ToleranceFields } from '@/components/setup/ToleranceFields';
-import { ErrorText } from '@/components/ui/Field';
 import { AppButton, IconButton } from '@/components/ui/buttons';
+import { ErrorText } from '@/components/ui/Field';
 import { Row } from '@/components/ui/layout';
 import { IS_TAKING_MEDICATION_BY_PHASE } from '@/lib/core/model/medication';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { OnboardingPage } from './OnboardingPage';
+import { useOnboardingForm } from './useOnboardingForm';
+import { WelcomeStep } from './WelcomeStep';
 
 const STEPS = [
   { name: 'phase', fieldNames: ['phase', 'phaseDate'] },

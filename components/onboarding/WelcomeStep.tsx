@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { OnboardingPage } from './OnboardingPage';
-
 import { KeelMark } from '@/components/artwork/KeelMark';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { HintText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { AppButton } from '@/components/ui/buttons';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/rows';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
+
+import { OnboardingPage } from './OnboardingPage';
 
 const STATEMENTS: { icon: IconName; text: string }[] = [
   { icon: 'lock-closed-outline', text: t('onboarding.welcome.privacy') },

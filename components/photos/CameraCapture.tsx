@@ -1,12 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CameraControls, cameraSettingsValue } from './CameraControls';
-import { PhotoFrame } from './PhotoFrame';
-import { FillImage } from './PhotoImage';
-import { useImageSource } from './useImageSource';
-import { useSelfTimer } from './useSelfTimer';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorText } from '@/components/ui/Field';
@@ -19,6 +13,12 @@ import { useDeviceValue, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { CameraControls, cameraSettingsValue } from './CameraControls';
+import { PhotoFrame } from './PhotoFrame';
+import { FillImage } from './PhotoImage';
+import { useImageSource } from './useImageSource';
+import { useSelfTimer } from './useSelfTimer';
 
 const COUNTDOWN_SIZE = 88;
 

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
-import { Column, Row } from '@/components/ui/layout';
 import { defineDeviceValue } from '@/lib/core/store/deviceValue';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';

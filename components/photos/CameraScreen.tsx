@@ -2,17 +2,10 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { CameraCapture } from './CameraCapture';
-import { PhotoFrame } from './PhotoFrame';
-import { PhotoGate } from './PhotoGate';
-import { FillImage } from './PhotoImage';
-import { usePhotoStorage } from './photoHooks';
-import { useUnsavedPicture } from './useUnsavedPicture';
-
 import { useFormWrite } from '@/components/forms/useWrite';
+import { AppButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorText } from '@/components/ui/Field';
-import { AppButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { useToast } from '@/components/ui/toast';
@@ -20,6 +13,13 @@ import { addPhoto } from '@/lib/core/photos/photoStorage';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { t } from '@/lib/i18n';
+
+import { CameraCapture } from './CameraCapture';
+import { PhotoFrame } from './PhotoFrame';
+import { PhotoGate } from './PhotoGate';
+import { usePhotoStorage } from './photoHooks';
+import { FillImage } from './PhotoImage';
+import { useUnsavedPicture } from './useUnsavedPicture';
 
 /** Asks for the camera, and explains a refusal or a failure to start. */
 function CameraAccess({ onCapture }: { onCapture(uri: string): void }) {

@@ -2,28 +2,28 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CompareSlider } from './CompareSlider';
-import { ComparisonSummary } from './ComparisonSummary';
-import { PhotoArtwork } from './PhotoArtwork';
-import { PhotoGate } from './PhotoGate';
-import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
-import { PhotoStrip } from './PhotoStrip';
-import { useNearestWeight } from './photoHooks';
-
-import { PremiumGate } from '@/components/premium/PremiumGate';
 import { useIsPremium } from '@/components/premium/entitlementState';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 import { AppText, HintText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Touchable } from '@/components/ui/Touchable';
 import { AppButton, TextButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { CompareSlider } from './CompareSlider';
+import { ComparisonSummary } from './ComparisonSummary';
+import { PhotoArtwork } from './PhotoArtwork';
+import { PhotoGate } from './PhotoGate';
+import { useNearestWeight } from './photoHooks';
+import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
+import { PhotoStrip } from './PhotoStrip';
 
 const SLOTS = ['before', 'after'] as const;
 type Slot = (typeof SLOTS)[number];

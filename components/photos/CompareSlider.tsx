@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
-
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes } from '@/lib/theme/tokens';
+
+import { PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
 
 const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_STEP_PERCENT = 25;

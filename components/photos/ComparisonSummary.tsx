@@ -1,7 +1,5 @@
 import { formatDistanceStrict } from 'date-fns';
 
-import { useNearestWeight } from './photoHooks';
-
 import { AppText } from '@/components/ui/AppText';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Row } from '@/components/ui/layout';
@@ -9,6 +7,8 @@ import { countDaysBetween, type LocalDate, toStartOfDay } from '@/lib/core/model
 import { formatDisplayValue, getUnitSymbol, type WeightUnit } from '@/lib/core/model/units';
 import { useProfile } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { useNearestWeight } from './photoHooks';
 
 /** A shorter interval is stated in days. */
 const MIN_MONTH_INTERVAL_DAYS = 60;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { t } from '@/lib/i18n';
 
 export function DeletedPhotoNotice() {

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PhotoArtwork } from './PhotoArtwork';
-
+import { AppButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorText } from '@/components/ui/Field';
-import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import type { LockStatus } from '@/lib/core/photos/photoLock';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
+import { PhotoArtwork } from './PhotoArtwork';
 
 type Props = { status: LockStatus; isSheet?: boolean; onUnlock(): void };
 

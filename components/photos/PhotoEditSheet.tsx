@@ -3,17 +3,17 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { DeletedPhotoNotice, ShowAllPhotosButton } from './DeletedPhotoNotice';
-import { PhotoGate } from './PhotoGate';
-
-import { EditSheet } from '@/components/forms/EditSheet';
 import { FormDateField, FormInput } from '@/components/forms/controlledFields';
+import { EditSheet } from '@/components/forms/EditSheet';
 import { createPastDateSchema, createTextSchema } from '@/components/forms/fieldSchemas';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { MAX_NOTE_LENGTH } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { DeletedPhotoNotice, ShowAllPhotosButton } from './DeletedPhotoNotice';
+import { PhotoGate } from './PhotoGate';
 
 /** Route parameter: `id` is the photo. The form is above the gate, so a lock keeps its input. */
 export function PhotoEditSheet() {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PHOTO_ASPECT_RATIO } from './PhotoImage';
-
 import { Column } from '@/components/ui/layout';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { PHOTO_ASPECT_RATIO } from './PhotoImage';
 
 /** The largest frame of the camera's aspect ratio that fits the remaining space, centred. */
 export function PhotoFrame({ children }: { children: ReactNode }) {

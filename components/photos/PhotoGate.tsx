@@ -3,11 +3,11 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LockScreen } from './LockScreen';
-import { usePhotoLock } from './photoHooks';
-
 import { Column } from '@/components/ui/layout';
 import { t } from '@/lib/i18n';
+
+import { LockScreen } from './LockScreen';
+import { usePhotoLock } from './photoHooks';
 
 type Props = PropsWithChildren<{
   /** A sheet has no header, so its lock screen needs a close button. */

@@ -3,25 +3,25 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PhotoArtwork } from './PhotoArtwork';
-import { PhotoGate } from './PhotoGate';
-import { describePhoto, PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
-import { useNearestWeight } from './photoHooks';
-import { type LibraryImport, useLibraryImport } from './useLibraryImport';
-
 import { AppText } from '@/components/ui/AppText';
+import { AppButton, TextButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
-import { Touchable } from '@/components/ui/Touchable';
-import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Column, Row, Surface } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { listContentStyle, StackPage } from '@/components/ui/pages';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { PhotoArtwork } from './PhotoArtwork';
+import { PhotoGate } from './PhotoGate';
+import { useNearestWeight } from './photoHooks';
+import { describePhoto, PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
+import { type LibraryImport, useLibraryImport } from './useLibraryImport';
 
 /** Above this text scale a date no longer fits a third of the width. */
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;

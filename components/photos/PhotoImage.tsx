@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { Image, type ImageProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { useImageSource } from './useImageSource';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
@@ -12,6 +10,8 @@ import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 import { usePalette } from '@/lib/theme/palette';
 import { spacing } from '@/lib/theme/tokens';
+
+import { useImageSource } from './useImageSource';
 
 /** Width over height of the camera's frame. */
 export const PHOTO_ASPECT_RATIO = 3 / 4;

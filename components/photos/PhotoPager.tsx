@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PhotoImage } from './PhotoImage';
-
 import { Column } from '@/components/ui/layout';
 import type { ProgressPhoto } from '@/lib/core/model/records';
+
+import { PhotoImage } from './PhotoImage';
 
 const MAX_ZOOM_SCALE = 4;
 

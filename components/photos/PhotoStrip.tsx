@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { describePhoto, PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
-
 import { Touchable } from '@/components/ui/Touchable';
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { describePhoto, PHOTO_ASPECT_RATIO, PhotoImage } from './PhotoImage';
 
 const ITEM_WIDTH = 60;
 /** The count of items that stay visible to the left of the selected one. */

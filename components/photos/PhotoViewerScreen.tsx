@@ -2,18 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DeletedPhotoNotice, ShowAllPhotosButton } from './DeletedPhotoNotice';
-import { PhotoGate } from './PhotoGate';
-import { PhotoPager } from './PhotoPager';
-import { useNearestWeight, usePhotoLock, usePhotoStorage } from './photoHooks';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { AppButton, IconButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { useToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import { deletePhoto } from '@/lib/core/photos/photoStorage';
 import { useServices } from '@/lib/core/services/context';
@@ -21,6 +16,11 @@ import { useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
+
+import { DeletedPhotoNotice, ShowAllPhotosButton } from './DeletedPhotoNotice';
+import { PhotoGate } from './PhotoGate';
+import { useNearestWeight, usePhotoLock, usePhotoStorage } from './photoHooks';
+import { PhotoPager } from './PhotoPager';
 
 function PhotoActions({ photo, canCompare }: { photo: ProgressPhoto; canCompare: boolean }) {
   const { dialogs } = useServices();

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { usePhotoStorage } from './photoHooks';
-
 import { deleteLeftoverFiles } from '@/lib/core/photos/photoStorage';
 import { useServices } from '@/lib/core/services/context';
 import { useStoreState } from '@/lib/core/store/hooks';
 import type { RecordStore } from '@/lib/core/store/recordStore';
+
+import { usePhotoStorage } from './photoHooks';
 
 /** The root remounts after a render error, when an addition can be in progress. */
 const cleanedStores = new WeakSet<RecordStore>();

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { usePhotoStorage } from './photoHooks';
-
 import { useToast } from '@/components/ui/toast';
 import { parseCaptureDate } from '@/lib/core/photos/photoDates';
 import { addPhoto } from '@/lib/core/photos/photoStorage';
@@ -9,6 +7,8 @@ import { useServices } from '@/lib/core/services/context';
 import type { PickedImage } from '@/lib/core/services/photoLibrary';
 import { useToday } from '@/lib/core/services/today';
 import { t } from '@/lib/i18n';
+
+import { usePhotoStorage } from './photoHooks';
 
 type ImportState =
   | { status: 'idle' | 'picking' }

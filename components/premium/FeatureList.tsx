@@ -1,9 +1,9 @@
-import type { PremiumFeature } from './PremiumGate';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { t } from '@/lib/i18n';
+
+import type { PremiumFeature } from './PremiumGate';
 
 const FEATURES: readonly { feature: PremiumFeature; icon: IconName }[] = [
   { feature: 'cravings', icon: 'grid-outline' },

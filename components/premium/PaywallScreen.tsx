@@ -2,20 +2,20 @@ import { router, Stack } from 'expo-router';
 import { useState } from 'react';
 import { Linking, useWindowDimensions } from 'react-native';
 
-import { FeatureList } from './FeatureList';
-import { formatPrice, PlanPicker } from './PlanPicker';
-import { PremiumArtwork } from './PremiumArtwork';
-import { useIsPremium, useSubscriptionStatusText } from './entitlementState';
-import { useProducts, usePurchase } from './usePurchase';
-
 import { LegalDocumentModal, type LegalDocumentName } from '@/components/legal/LegalDocumentModal';
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton, IconButton, TextButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/pages';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { t } from '@/lib/i18n';
+
+import { useIsPremium, useSubscriptionStatusText } from './entitlementState';
+import { FeatureList } from './FeatureList';
+import { formatPrice, PlanPicker } from './PlanPicker';
+import { PremiumArtwork } from './PremiumArtwork';
+import { useProducts, usePurchase } from './usePurchase';
 
 const MANAGE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 /** On a shorter screen the artwork would push the plans out of view. */

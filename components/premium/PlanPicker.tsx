@@ -1,16 +1,16 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { ProductsState } from './usePurchase';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
-import { Column, Row } from '@/components/ui/layout';
 import type { SubscriptionProduct } from '@/lib/core/services/entitlement';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import type { ProductsState } from './usePurchase';
 
 export function formatPrice({ period, displayPrice }: SubscriptionProduct): string {
   return t(`premium.plans.${period}.price`, { price: displayPrice });

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useIsPremium } from './entitlementState';
-
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { t } from '@/lib/i18n';
+
+import { useIsPremium } from './entitlementState';
 
 export type PremiumFeature = 'cravings' | 'photoCompare' | 'report' | 'workouts';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { useSubscriptionStatusText } from './entitlementState';
-
 import { ListRow } from '@/components/ui/rows';
 import { t } from '@/lib/i18n';
+
+import { useSubscriptionStatusText } from './entitlementState';
 
 export function SubscriptionRow() {
   return (

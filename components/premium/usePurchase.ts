@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { lastKnownEntitlement } from './entitlementState';
-
 import { useServices } from '@/lib/core/services/context';
 import {
   type Entitlement,
@@ -9,6 +7,8 @@ import {
   type SubscriptionProduct,
 } from '@/lib/core/services/entitlement';
 import { useDeviceValue } from '@/lib/core/store/hooks';
+
+import { lastKnownEntitlement } from './entitlementState';
 
 type Transaction = 'purchase' | 'restore';
 type TransactionProblem = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';

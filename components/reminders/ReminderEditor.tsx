@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { describeSchedule, formatWeekday } from './scheduleText';
-
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { Column, Row } from '@/components/ui/layout';
 import { SwitchRow } from '@/components/ui/rows';
 import { useToast } from '@/components/ui/toast';
+import { Touchable } from '@/components/ui/Touchable';
 import {
   ALL_WEEKDAYS,
   type EditableReminderKind,
@@ -17,6 +15,8 @@ import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { describeSchedule, formatWeekday } from './scheduleText';
 
 const REMINDER_ICONS: Record<EditableReminderKind, IconName> = {
   weighIn: 'scale-outline',

@@ -1,13 +1,8 @@
-import { ReminderEditor } from './ReminderEditor';
-import { describeSchedule } from './scheduleText';
-import { useReminderPermission } from './useReminderPermission';
-import { reminderSettingsValue, useReminderSettings } from './useReminderSettings';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { HintText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/pages';
 import { SwitchRow } from '@/components/ui/rows';
 import { useToast } from '@/components/ui/toast';
@@ -27,6 +22,11 @@ import {
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { ReminderEditor } from './ReminderEditor';
+import { describeSchedule } from './scheduleText';
+import { useReminderPermission } from './useReminderPermission';
+import { reminderSettingsValue, useReminderSettings } from './useReminderSettings';
 
 function describePeakReminder(isEnabled: boolean, peak: CravingPeak | null): string {
   if (!isEnabled) return t('reminders.peak.hint');

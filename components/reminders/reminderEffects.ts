@@ -1,11 +1,11 @@
 import { type Href, router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { usePermissionRefresh, useReminderPermission } from './useReminderPermission';
-import { useReminderSettings } from './useReminderSettings';
-
 import { listActiveReminders, type ReminderKind } from '@/lib/core/insights/reminders';
 import { useServices } from '@/lib/core/services/context';
+
+import { usePermissionRefresh, useReminderPermission } from './useReminderPermission';
+import { useReminderSettings } from './useReminderSettings';
 
 const REMINDER_ROUTES: Record<ReminderKind, Href> = {
   weighIn: '/weigh-in',

@@ -1,6 +1,6 @@
 import { DateField } from '@/components/ui/DateField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { type LocalDate, shiftDate } from '@/lib/core/model/localDate';
 import type { DateRange } from '@/lib/core/report/reportData';
 import { t } from '@/lib/i18n';

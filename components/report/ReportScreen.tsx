@@ -1,18 +1,15 @@
 import { useMemo, useState } from 'react';
 
-import { PeriodPicker, type ReportPeriod, toDateRange } from './PeriodPicker';
-import { ReportSummary } from './ReportSummary';
-
+import { useIsPremium } from '@/components/premium/entitlementState';
 import { PremiumArtwork } from '@/components/premium/PremiumArtwork';
 import { PremiumGate } from '@/components/premium/PremiumGate';
-import { useIsPremium } from '@/components/premium/entitlementState';
 import { useShare } from '@/components/transfer/useShare';
 import { HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ChoiceRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { buildReportData } from '@/lib/core/report/reportData';
 import { buildReportHtml } from '@/lib/core/report/reportHtml';
 import {
@@ -24,6 +21,9 @@ import { formatDateRange } from '@/lib/core/report/reportSummary';
 import { useToday } from '@/lib/core/services/today';
 import { useCollections, useProfile } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { PeriodPicker, type ReportPeriod, toDateRange } from './PeriodPicker';
+import { ReportSummary } from './ReportSummary';
 
 const DEFAULT_DAY_COUNT = 90;
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { AppText, HintText } from '@/components/ui/AppText';
 import { HeroFigure } from '@/components/ui/HeroFigure';
-import { Notice } from '@/components/ui/Notice';
 import { Column, Divider, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { formatDisplayValue } from '@/lib/core/model/units';
 import type { ReportData } from '@/lib/core/report/reportData';
 import { listSummaryFacts, listSummaryFigures } from '@/lib/core/report/reportSummary';

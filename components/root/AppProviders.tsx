@@ -1,13 +1,13 @@
 import { type PropsWithChildren, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { CrashBoundary } from './CrashBoundary';
-
 import { ServicesContext } from '@/lib/core/services/context';
 import type { Services } from '@/lib/core/services/services';
 import { TodayProvider } from '@/lib/core/services/today';
 import { RecordStoreContext } from '@/lib/core/store/hooks';
 import { RecordStore } from '@/lib/core/store/recordStore';
+
+import { CrashBoundary } from './CrashBoundary';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   // Outside the boundary, so that a retry keeps what the store knows about unread keys.

@@ -1,9 +1,9 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { AppProviders } from './AppProviders';
-
 import type { Services } from '@/lib/core/services/services';
+
+import { AppProviders } from './AppProviders';
 
 // The root layout hides the splash screen once fonts and records have loaded.
 void preventAutoHideAsync();

@@ -1,8 +1,8 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { FailureScreen } from './FailureScreen';
-
 import type { CrashReporter } from '@/lib/core/services/crashReporter';
+
+import { FailureScreen } from './FailureScreen';
 
 type Props = PropsWithChildren<{ crashReporter: CrashReporter }>;
 type State = { hasCrashed: boolean };

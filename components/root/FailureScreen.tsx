@@ -1,8 +1,8 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { StackPage } from '@/components/ui/pages';
 import { t } from '@/lib/i18n';
 

@@ -3,9 +3,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect } from 'react';
 
-import { FailureScreen } from './FailureScreen';
-import { RootStack } from './RootStack';
-
 import { CommunityRoot } from '@/components/community/CommunityRoot';
 import { HabitEffects } from '@/components/habits/HabitEffects';
 import { ConsentUpdateScreen } from '@/components/onboarding/ConsentUpdateScreen';
@@ -19,6 +16,9 @@ import { CONSENT_VERSION } from '@/lib/core/model/consent';
 import { useServices } from '@/lib/core/services/context';
 import { useIsOnboarded, useProfile, useRecordStore, useStoreState } from '@/lib/core/store/hooks';
 import { bundledFonts } from '@/lib/theme/fonts';
+
+import { FailureScreen } from './FailureScreen';
+import { RootStack } from './RootStack';
 
 function OnboardedApp() {
   useEntitlementRefresh();

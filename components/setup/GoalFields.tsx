@@ -56,7 +56,9 @@ export function GoalFields({ unit, latestWeightKg }: Props) {
   const referenceKg = latestWeightKg ?? startingWeightKg;
   const goalHint =
     goalKg !== null && referenceKg !== null && isGoalImplausible(goalKg, referenceKg)
-      ? t('onboarding.goal.implausibleHint', { value: formatMeasurement('weight', referenceKg, unit) })
+      ? t('onboarding.goal.implausibleHint', {
+          value: formatMeasurement('weight', referenceKg, unit),
+        })
       : undefined;
   return (
     <>

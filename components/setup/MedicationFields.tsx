@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import { FormDateField } from '@/components/forms/controlledFields';
 import { createPastDateSchema } from '@/components/forms/fieldSchemas';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/layout';
 import { ChoiceRow } from '@/components/ui/rows';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { isMedication } from '@/lib/core/model/medication';
 import { MEDICATIONS } from '@/lib/core/model/records';

@@ -1,16 +1,16 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { useWeightValue } from './GoalFields';
-
 import { AppText } from '@/components/ui/AppText';
-import { Stepper } from '@/components/ui/Stepper';
 import { Column, Row } from '@/components/ui/layout';
+import { Stepper } from '@/components/ui/Stepper';
 import { getZoneLimits, type Zone, type ZoneTarget } from '@/lib/core/insights/zone';
 import { formatDisplayValue, formatMeasurement, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, spacing } from '@/lib/theme/tokens';
+
+import { useWeightValue } from './GoalFields';
 
 export const DEFAULT_TOLERANCE = { greenPct: 2, yellowPct: 4 };
 const STEP_PCT = 0.5;

@@ -1,11 +1,11 @@
-import { useSyncEngine } from './syncContext';
-
 import { useRequestDeletion } from '@/components/deletion/deletionContext';
 import { useWrite } from '@/components/forms/useWrite';
 import { AppButton } from '@/components/ui/buttons';
 import { useServices } from '@/lib/core/services/context';
 import type { SyncDecision } from '@/lib/core/sync/syncStatus';
 import { t } from '@/lib/i18n';
+
+import { useSyncEngine } from './syncContext';
 
 /** The two answers to `decision`. The one that moves or erases data asks for confirmation. */
 export function DecisionButtons({ decision }: { decision: SyncDecision }) {

@@ -1,13 +1,13 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { RestorePage } from './RestorePage';
-import { useSyncStatus } from './syncContext';
-
 import { Column } from '@/components/ui/layout';
 import { useServices } from '@/lib/core/services/context';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { syncLinkValue } from '@/lib/core/sync/syncState';
+
+import { RestorePage } from './RestorePage';
+import { useSyncStatus } from './syncContext';
 
 /**
  * Covers onboarding while iCloud data is on offer or being restored. Onboarding never waits for

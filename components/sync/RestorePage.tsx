@@ -1,19 +1,19 @@
-import { DecisionButtons } from './DecisionButtons';
-import { SyncProgressBar } from './SyncProgressBar';
-import { SYNC_ICONS } from './syncAppearance';
-import { useSyncEngine, useSyncStatus } from './syncContext';
-
 import { KeelMark } from '@/components/artwork/KeelMark';
 import { useWrite } from '@/components/forms/useWrite';
 import { OnboardingPage } from '@/components/onboarding/OnboardingPage';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { ListRow } from '@/components/ui/rows';
 import { useServices } from '@/lib/core/services/context';
 import { abandonRestore } from '@/lib/core/sync/abandonRestore';
 import type { SyncDecision } from '@/lib/core/sync/syncStatus';
 import { t } from '@/lib/i18n';
+
+import { DecisionButtons } from './DecisionButtons';
+import { SYNC_ICONS } from './syncAppearance';
+import { useSyncEngine, useSyncStatus } from './syncContext';
+import { SyncProgressBar } from './SyncProgressBar';
 
 const ARTWORK_HEIGHT = 170;
 const RESTORED_CONTENT = [

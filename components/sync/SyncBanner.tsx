@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import { SyncProgressBar } from './SyncProgressBar';
-import { SYNC_ICONS } from './syncAppearance';
-import { type SyncStateName, useSyncStatus } from './syncContext';
-
 import { Notice } from '@/components/ui/Notice';
 import { useDeviceValue } from '@/lib/core/store/hooks';
 import { syncLinkValue } from '@/lib/core/sync/syncState';
 import { t } from '@/lib/i18n';
+
+import { SYNC_ICONS } from './syncAppearance';
+import { type SyncStateName, useSyncStatus } from './syncContext';
+import { SyncProgressBar } from './SyncProgressBar';
 
 /** Errors that last until the user acts. The others end by themselves and show only in Me. */
 const LASTING_ERRORS: SyncStateName[] = [

@@ -1,13 +1,13 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { SyncEngineContext } from './syncContext';
-
 import { DeletionProvider } from '@/components/deletion/DeletionProvider';
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { SyncEngine } from '@/lib/core/sync/syncEngine';
 import { startSyncScheduler } from '@/lib/core/sync/syncScheduler';
+
+import { SyncEngineContext } from './syncContext';
 
 /** Runs sync while the app is open. The store must be loaded. */
 export function SyncProvider({ children }: PropsWithChildren) {

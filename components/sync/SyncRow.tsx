@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import { useSyncStatus } from './syncContext';
-
 import { ListRow } from '@/components/ui/rows';
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
+
+import { useSyncStatus } from './syncContext';
 
 export function SyncRow() {
   const { cloudSync } = useServices();

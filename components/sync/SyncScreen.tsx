@@ -1,15 +1,10 @@
 import { openSettings } from 'expo-linking';
 import type { PropsWithChildren } from 'react';
 
-import { DecisionButtons } from './DecisionButtons';
-import { SyncProgressBar } from './SyncProgressBar';
-import { SYNC_ICONS } from './syncAppearance';
-import { type SyncStateName, useSyncEngine, useSyncStatus } from './syncContext';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { HintText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow, SwitchRow } from '@/components/ui/rows';
@@ -21,6 +16,11 @@ import { listPendingEntries } from '@/lib/core/sync/push';
 import { pendingDeletionsValue, syncLinkValue } from '@/lib/core/sync/syncState';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate, formatTimeOfDay } from '@/lib/i18n/dates';
+
+import { DecisionButtons } from './DecisionButtons';
+import { SYNC_ICONS } from './syncAppearance';
+import { type SyncStateName, useSyncEngine, useSyncStatus } from './syncContext';
+import { SyncProgressBar } from './SyncProgressBar';
 
 const STATES_FIXED_IN_SETTINGS: SyncStateName[] = [
   'signedOut',

@@ -1,6 +1,6 @@
-import type { SyncStateName } from './syncContext';
-
 import type { IconName } from '@/components/ui/Icon';
+
+import type { SyncStateName } from './syncContext';
 
 export const SYNC_ICONS: Record<SyncStateName, IconName> = {
   unsupported: 'phone-portrait-outline',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { Section } from '@/components/ui/Section';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { calculateMean } from '@/lib/core/insights/statistics';
 import { sliceByDate } from '@/lib/core/model/sorted';
 import { useToday } from '@/lib/core/services/today';

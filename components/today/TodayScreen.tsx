@@ -1,12 +1,8 @@
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { DiarySummary } from './DiarySummary';
-import { QuickActions } from './QuickActions';
-import { WeightSummary } from './WeightSummary';
-
-import { CounterMoveList } from '@/components/foodNoise/CounterMoveList';
 import { activeCounterMoves } from '@/components/foodNoise/activeCounterMoves';
+import { CounterMoveList } from '@/components/foodNoise/CounterMoveList';
 import { StreakSummary } from '@/components/habits/StreakSummary';
 import { AlertBanners } from '@/components/insights/AlertBanners';
 import { TipOfTheDay } from '@/components/insights/TipOfTheDay';
@@ -19,6 +15,10 @@ import { useToday } from '@/lib/core/services/today';
 import { useCurrentPhase, useDeviceValue, useProfile, useStoreState } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
+
+import { DiarySummary } from './DiarySummary';
+import { QuickActions } from './QuickActions';
+import { WeightSummary } from './WeightSummary';
 
 export function TodayScreen() {
   const today = useToday();

@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 
-import { GoalQuestion } from './GoalQuestion';
-import { HoldOffer } from './HoldOffer';
-
 import { ZoneArtwork } from '@/components/artwork/ZoneArtwork';
 import { HintText } from '@/components/ui/AppText';
+import { AppButton, TextButton } from '@/components/ui/buttons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeroFigure } from '@/components/ui/HeroFigure';
-import { Touchable } from '@/components/ui/Touchable';
-import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/Touchable';
 import { MetricChart } from '@/components/zone/MetricChart';
 import { describeValueSource, MetricHeadline } from '@/components/zone/MetricHeadline';
 import { useMetricStatus } from '@/components/zone/useMetricStatus';
@@ -36,6 +33,9 @@ import {
   useProfile,
 } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { GoalQuestion } from './GoalQuestion';
+import { HoldOffer } from './HoldOffer';
 
 const CHART_DAY_COUNT = 30;
 const CHART_HEIGHT = 132;

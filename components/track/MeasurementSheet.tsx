@@ -2,14 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { HeroMeasurementInput } from './HeroMeasurementInput';
-import { useMeasurementForm } from './useMeasurementForm';
-
-import { SaveBar } from '@/components/forms/SaveBar';
 import { FormDateField, FormMeasurementInput } from '@/components/forms/controlledFields';
+import { SaveBar } from '@/components/forms/SaveBar';
 import { useDeleteWithUndo, useFormWrite } from '@/components/forms/useWrite';
-import { FormSheet } from '@/components/ui/FormSheet';
 import { TextButton } from '@/components/ui/buttons';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useToast } from '@/components/ui/toast';
 import { useCloseSheet } from '@/components/ui/useCloseSheet';
 import { findConflictingWeight } from '@/lib/core/insights/plausibility';
@@ -20,6 +17,9 @@ import { useToday } from '@/lib/core/services/today';
 import { useProfile, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate, formatShortDate } from '@/lib/i18n/dates';
+
+import { HeroMeasurementInput } from './HeroMeasurementInput';
+import { useMeasurementForm } from './useMeasurementForm';
 
 /** Route parameters: `id` edits that entry; otherwise `metric` (default weight) leads a new one. */
 export function MeasurementSheet() {

@@ -1,8 +1,8 @@
 import { useWrite } from '@/components/forms/useWrite';
 import { HintText } from '@/components/ui/AppText';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextButton } from '@/components/ui/buttons';
 import { Column } from '@/components/ui/layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MetricChart } from '@/components/zone/MetricChart';
 import { MetricHeadline } from '@/components/zone/MetricHeadline';
 import {

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MetricOverview, type RangeName } from './MetricOverview';
-
 import { ZoneArtwork } from '@/components/artwork/ZoneArtwork';
+import { AppButton, IconButton, TextButton, trailingIconStyle } from '@/components/ui/buttons';
 import { ChoiceChip } from '@/components/ui/ChoiceChip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { MonthList } from '@/components/ui/MonthList';
-import { AppButton, IconButton, TextButton, trailingIconStyle } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { MonthList } from '@/components/ui/MonthList';
 import { TabPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
 import { useMetricStatus } from '@/components/zone/useMetricStatus';
@@ -28,6 +26,8 @@ import { useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
+
+import { MetricOverview, type RangeName } from './MetricOverview';
 
 function openEntrySheet(params: { metric: Metric } | { id: string }): void {
   router.navigate({ pathname: '/weigh-in', params });

@@ -1,8 +1,6 @@
-import { useShare } from './useShare';
-
 import { HintText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { AppButton } from '@/components/ui/buttons';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
@@ -11,6 +9,8 @@ import type { CollectionName } from '@/lib/core/model/records';
 import { useToday } from '@/lib/core/services/today';
 import { useCollections } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { useShare } from './useShare';
 
 const LOGS = [
   { name: 'measurements', icon: 'analytics-outline' },

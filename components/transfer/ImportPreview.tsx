@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
 
-import { SkippedRows } from './SkippedRows';
-
 import { HintText } from '@/components/ui/AppText';
-import { HeroFigure } from '@/components/ui/HeroFigure';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton, TextButton } from '@/components/ui/buttons';
+import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
 import { TrendChart } from '@/components/zone/TrendChart';
@@ -19,6 +17,8 @@ import { formatDisplayValue, formatMeasurement, type Metric } from '@/lib/core/m
 import { formatDateRange } from '@/lib/core/report/reportSummary';
 import { useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { SkippedRows } from './SkippedRows';
 
 const CHART_HEIGHT = 160;
 const MIN_CHART_DAY_COUNT = 7;

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 
+import { AppButton } from '@/components/ui/buttons';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { StackPage } from '@/components/ui/pages';
+import type { ImportBatch } from '@/lib/core/csv/importBatches';
+import { t } from '@/lib/i18n';
+
 import { ImportPreview } from './ImportPreview';
 import { ImportProgress } from './ImportProgress';
 import { ImportQuestionPage } from './ImportQuestionPage';
 import { ImportStart } from './ImportStart';
 import { useImportFlow } from './useImportFlow';
 import { useUndoImport } from './useUndoImport';
-
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { AppButton } from '@/components/ui/buttons';
-import { Column } from '@/components/ui/layout';
-import { StackPage } from '@/components/ui/pages';
-import type { ImportBatch } from '@/lib/core/csv/importBatches';
-import { t } from '@/lib/i18n';
 
 function ImportDone({ batch, onUndone }: { batch: ImportBatch; onUndone(): void }) {
   const undoImport = useUndoImport();

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 
-import { useUndoImport } from './useUndoImport';
-
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { AppButton, TextButton } from '@/components/ui/buttons';
 import { Column, Divider, Row, Surface } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { listImportBatches } from '@/lib/core/csv/importBatches';
 import { shiftDate, toLocalDate } from '@/lib/core/model/localDate';
 import { formatDisplayValue } from '@/lib/core/model/units';
@@ -15,6 +13,8 @@ import { useToday } from '@/lib/core/services/today';
 import { useCurrentGoal, useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
+
+import { useUndoImport } from './useUndoImport';
 
 const STEPS = [
   { name: 'export', icon: 'share-outline' },

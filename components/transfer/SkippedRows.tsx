@@ -1,6 +1,6 @@
 import { AppText, HintText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { Column, Divider, Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
 import { describeSkippedRow, type SkippedRow, type SkipReason } from '@/lib/core/csv/importResult';
 import { t } from '@/lib/i18n';
 

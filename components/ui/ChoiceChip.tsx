@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
-
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 type Props = {
   label: string;

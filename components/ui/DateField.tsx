@@ -1,13 +1,13 @@
-import { AppText } from './AppText';
-import { Field, type FieldProps, type FocusRef } from './Field';
-import { IconButton, TextButton, trailingIconStyle } from './buttons';
-import { Row } from './layout';
-
 import { type LocalDate, toLocalDate, toStartOfDay } from '@/lib/core/model/localDate';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton, TextButton, trailingIconStyle } from './buttons';
+import { Field, type FieldProps, type FocusRef } from './Field';
+import { Row } from './layout';
 
 type Props = FieldProps & {
   value: LocalDate | null;

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePalette } from '@/lib/theme/palette';
+import { radii, spacing } from '@/lib/theme/tokens';
+
 import { AppText, HintText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
-
-import { usePalette } from '@/lib/theme/palette';
-import { radii, spacing } from '@/lib/theme/tokens';
 
 type Props = PropsWithChildren<{
   title: string;

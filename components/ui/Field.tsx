@@ -8,12 +8,12 @@ import {
 } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
-import { AppText, HintText } from './AppText';
-import { Icon } from './Icon';
-import { ScrollToFieldContext } from './fieldScroll';
-import { Column, Row } from './layout';
-
 import { sizes } from '@/lib/theme/tokens';
+
+import { AppText, HintText } from './AppText';
+import { ScrollToFieldContext } from './fieldScroll';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
 
 /** An error message that VoiceOver announces when it appears. Renders nothing without `message`. */
 export function ErrorText({ message }: { message?: string | null }) {

@@ -11,17 +11,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InputComponentContext } from './LabeledInput';
-import { IconButton, trailingIconStyle } from './buttons';
-import { ScrollToFieldContext, useFieldScroll } from './fieldScroll';
-import { Column, Row } from './layout';
-import { PageTitle } from './pages';
-import { useCloseSheet } from './useCloseSheet';
-
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { motion, radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { IconButton, trailingIconStyle } from './buttons';
+import { ScrollToFieldContext, useFieldScroll } from './fieldScroll';
+import { InputComponentContext } from './LabeledInput';
+import { Column, Row } from './layout';
+import { PageTitle } from './pages';
+import { useCloseSheet } from './useCloseSheet';
 
 const ANIMATION = { duration: motion.standardMs, easing: Easing.out(Easing.cubic) };
 

@@ -1,12 +1,12 @@
 import { type ComponentType, createContext, createElement, type Ref, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { usePalette } from '@/lib/theme/palette';
+import { radii, sizes, spacing, textVariants } from '@/lib/theme/tokens';
+
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { Row } from './layout';
-
-import { usePalette } from '@/lib/theme/palette';
-import { radii, sizes, spacing, textVariants } from '@/lib/theme/tokens';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 

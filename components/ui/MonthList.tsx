@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { AppText } from './AppText';
-import { listContentStyle } from './pages';
-
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { useToday } from '@/lib/core/services/today';
 import { formatMonth } from '@/lib/i18n/dates';
 import { spacing } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { listContentStyle } from './pages';
 
 type Props<Item> = {
   /** In ascending date order. */

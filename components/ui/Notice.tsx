@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { IconButton, TextButton, trailingIconStyle } from './buttons';
-import { Column, Row, Surface } from './layout';
-
 import { t } from '@/lib/i18n';
+
+import { AppText } from './AppText';
+import { IconButton, TextButton, trailingIconStyle } from './buttons';
+import { Icon, type IconName } from './Icon';
+import { Column, Row, Surface } from './layout';
 
 const TONE_COLORS = {
   neutral: { fill: 'surface', content: 'text' },

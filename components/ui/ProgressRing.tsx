@@ -2,10 +2,10 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 // The default export wraps its SVG in Animated even when static, which adds a `collapsable` prop.
 import { ProgressCircle } from 'react-native-progress/Circle';
 
-import { Column } from './layout';
-
 import { usePalette } from '@/lib/theme/palette';
 import type { ColorName } from '@/lib/theme/tokens';
+
+import { Column } from './layout';
 
 type Props = ViewProps & { size: number; progress: number; thickness?: number; color?: ColorName };
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import type { SpacingName } from '@/lib/theme/tokens';
+
 import { AppText } from './AppText';
 import { Column, Row } from './layout';
-
-import type { SpacingName } from '@/lib/theme/tokens';
 
 type Props = PropsWithChildren<{ title: string; trailing?: ReactNode; gap?: SpacingName }>;
 

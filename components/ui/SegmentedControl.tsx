@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
-import { Row } from './layout';
-
 import { useServices } from '@/lib/core/services/context';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { Row } from './layout';
+import { Touchable } from './Touchable';
 
 type Props<Value> = {
   label: string;

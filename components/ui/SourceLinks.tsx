@@ -1,12 +1,12 @@
 import { openURL } from 'expo-linking';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-import { Column, Row } from './layout';
-
 import { type Source, type SourceId, SOURCES } from '@/lib/content/sources';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Touchable } from './Touchable';
 
 function SourceLink({ citation, doi }: Source) {
   const color = doi ? 'action' : 'secondaryText';

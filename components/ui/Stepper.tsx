@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 
-import { IconButton } from './buttons';
-import { Row } from './layout';
-
 import { useServices } from '@/lib/core/services/context';
 import { t } from '@/lib/i18n';
 import { usePalette } from '@/lib/theme/palette';
 import { radii } from '@/lib/theme/tokens';
+
+import { IconButton } from './buttons';
+import { Row } from './layout';
 
 type Props = PropsWithChildren<{
   label: string;

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Column } from './layout';
-
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes } from '@/lib/theme/tokens';
+
+import { AppText } from './AppText';
+import { Column } from './layout';
 
 /** A rating at the start of a row. `isHigh` fills it with the action colour. */
 export function ValueTile({ value, isHigh }: { value: number; isHigh: boolean }) {

@@ -1,11 +1,11 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { usePalette } from '@/lib/theme/palette';
+import { type ColorName, radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-import { usePalette } from '@/lib/theme/palette';
-import { type ColorName, radii, sizes, spacing } from '@/lib/theme/tokens';
 
 const BUTTON_COLORS = {
   primary: { fill: 'action', content: 'onAction' },

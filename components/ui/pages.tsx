@@ -3,12 +3,12 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePalette } from '@/lib/theme/palette';
+import { sizes, spacing } from '@/lib/theme/tokens';
+
 import { AppText, HintText } from './AppText';
 import { Column, Row } from './layout';
 import { useIsLargeText } from './useIsLargeText';
-
-import { usePalette } from '@/lib/theme/palette';
-import { sizes, spacing } from '@/lib/theme/tokens';
 
 type TitleProps = { title: string; subtitle?: string; trailing?: ReactNode };
 

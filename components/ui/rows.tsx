@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { AppText, HintText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
-import { Column, Divider, Row } from './layout';
-
 import { usePalette } from '@/lib/theme/palette';
 import { type ColorName, sizes, spacing } from '@/lib/theme/tokens';
+
+import { AppText, HintText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Divider, Row } from './layout';
+import { Touchable } from './Touchable';
 
 type ContentProps = {
   title: string;

@@ -2,14 +2,14 @@ import { createContext, type PropsWithChildren, use, useEffect, useState } from 
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@/lib/i18n';
+import { usePalette } from '@/lib/theme/palette';
+import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
 import { AppText } from './AppText';
 import { IconButton, TextButton, trailingIconStyle } from './buttons';
 import { Column, Row } from './layout';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
-
-import { t } from '@/lib/i18n';
-import { usePalette } from '@/lib/theme/palette';
-import { radii, sizes, spacing } from '@/lib/theme/tokens';
 
 type Toast = { message: string; action?: { label: string; onPress(): void } };
 

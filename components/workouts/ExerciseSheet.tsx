@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 
-import { ExerciseDemo } from './ExerciseDemo';
-
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
 import { AppText } from '@/components/ui/AppText';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { Notice } from '@/components/ui/Notice';
 import { AppButton } from '@/components/ui/buttons';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { EXERCISES, isExerciseId } from '@/lib/content/exercises';
 import { t } from '@/lib/i18n';
+
+import { ExerciseDemo } from './ExerciseDemo';
 
 /** Leaves room for the steps without scrolling at the default text size. */
 const DEMO_HEIGHT_FRACTION = 0.32;

@@ -4,11 +4,6 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ExerciseDemo } from './ExerciseDemo';
-import { IntervalTimer } from './IntervalTimer';
-import type { PlaybackCommand } from './usePlayback';
-import { useSessionCheckpoints, type WorkoutSession } from './workoutSession';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { AppButton, IconButton, trailingIconStyle } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
@@ -25,6 +20,11 @@ import { t } from '@/lib/i18n';
 import { formatCountdown } from '@/lib/i18n/dates';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { ExerciseDemo } from './ExerciseDemo';
+import { IntervalTimer } from './IntervalTimer';
+import type { PlaybackCommand } from './usePlayback';
+import { useSessionCheckpoints, type WorkoutSession } from './workoutSession';
 
 /** The height of everything but the demo at the default text size. */
 const CONTROLS_HEIGHT = 430;

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 
-import { discardSession, logSession, unfinishedSessionValue } from './workoutSession';
-
 import { useWrite } from '@/components/forms/useWrite';
-import { Notice } from '@/components/ui/Notice';
 import { TextButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/toast';
 import { findWorkout } from '@/lib/content/workouts';
 import { getPlayedMinutes } from '@/lib/core/insights/playback';
@@ -13,6 +11,8 @@ import { useToday } from '@/lib/core/services/today';
 import { useDeviceValue, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatRelativeDate } from '@/lib/i18n/dates';
+
+import { discardSession, logSession, unfinishedSessionValue } from './workoutSession';
 
 /** Offers to log a workout that the app's termination interrupted, or to continue it that day. */
 export function UnfinishedWorkoutNotice() {

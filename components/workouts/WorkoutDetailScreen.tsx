@@ -1,18 +1,15 @@
 import { router } from 'expo-router';
 
-import { ExercisePoster } from './ExercisePoster';
-import { useIsWorkoutLocked, useRouteWorkout } from './workoutAccess';
-
 import { PremiumGate } from '@/components/premium/PremiumGate';
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
 import { AppText, HintText } from '@/components/ui/AppText';
+import { AppButton } from '@/components/ui/buttons';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
-import { AppButton } from '@/components/ui/buttons';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
 import { ListRow } from '@/components/ui/rows';
+import { Section } from '@/components/ui/Section';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { EXERCISES } from '@/lib/content/exercises';
 import {
@@ -24,6 +21,9 @@ import {
 import { getRestSeconds } from '@/lib/core/insights/playback';
 import { t } from '@/lib/i18n';
 import { sizes } from '@/lib/theme/tokens';
+
+import { ExercisePoster } from './ExercisePoster';
+import { useIsWorkoutLocked, useRouteWorkout } from './workoutAccess';
 
 const COVER_SIZE = 148;
 const PREVIEW_EXERCISE_COUNT = 3;

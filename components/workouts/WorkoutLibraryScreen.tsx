@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { ExercisePoster } from './ExercisePoster';
-import { useIsWorkoutLocked } from './workoutAccess';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
-import { Touchable } from '@/components/ui/Touchable';
 import { Column, Row } from '@/components/ui/layout';
 import { StackPage } from '@/components/ui/pages';
+import { Section } from '@/components/ui/Section';
+import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import {
   listExerciseSequence,
@@ -19,6 +16,9 @@ import {
 } from '@/lib/content/workouts';
 import { t } from '@/lib/i18n';
 import { sizes, spacing } from '@/lib/theme/tokens';
+
+import { ExercisePoster } from './ExercisePoster';
+import { useIsWorkoutLocked } from './workoutAccess';
 
 function WorkoutTile({ workout }: { workout: Workout }) {
   const width = useIsLargeText() ? '100%' : '48%';

@@ -1,13 +1,6 @@
 import { Redirect, router, Stack } from 'expo-router';
 import { useState } from 'react';
 
-import { PlayerView } from './PlayerView';
-import { WorkoutSummary } from './WorkoutSummary';
-import { useInitialSession } from './useInitialSession';
-import { usePlayback } from './usePlayback';
-import { useIsWorkoutLocked, useRouteWorkout } from './workoutAccess';
-import { discardSession } from './workoutSession';
-
 import { useWrite } from '@/components/forms/useWrite';
 import { NotFoundScreen } from '@/components/root/NotFoundScreen';
 import type { Workout } from '@/lib/content/workouts';
@@ -15,6 +8,13 @@ import { getPlayedMinutes, pausePlayback, resumePlayback } from '@/lib/core/insi
 import { useServices } from '@/lib/core/services/context';
 import { useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { PlayerView } from './PlayerView';
+import { useInitialSession } from './useInitialSession';
+import { usePlayback } from './usePlayback';
+import { useIsWorkoutLocked, useRouteWorkout } from './workoutAccess';
+import { discardSession } from './workoutSession';
+import { WorkoutSummary } from './WorkoutSummary';
 
 function WorkoutRun({ workout }: { workout: Workout }) {
   const { dialogs } = useServices();

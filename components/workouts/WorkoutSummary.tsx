@@ -3,23 +3,23 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ExercisePoster } from './ExercisePoster';
-import { logSession, type WorkoutSession } from './workoutSession';
-
 import { WeeklyMinutes } from '@/components/activity/WeeklyMinutes';
 import { useFormWrite } from '@/components/forms/useWrite';
 import { AppText } from '@/components/ui/AppText';
-import { ErrorText } from '@/components/ui/Field';
-import { Section } from '@/components/ui/Section';
 import { AppButton } from '@/components/ui/buttons';
+import { ErrorText } from '@/components/ui/Field';
 import { Column } from '@/components/ui/layout';
 import { PageFrame } from '@/components/ui/pages';
+import { Section } from '@/components/ui/Section';
 import type { Workout } from '@/lib/content/workouts';
 import { getPlayedMinutes } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
 import { useRecords, useRecordStore } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
+
+import { ExercisePoster } from './ExercisePoster';
+import { logSession, type WorkoutSession } from './workoutSession';
 
 const ARTWORK_HEIGHT_FRACTION = 0.3;
 

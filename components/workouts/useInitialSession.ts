@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { unfinishedSessionValue, type WorkoutSession } from './workoutSession';
-
 import { listExerciseSequence, WORK_SECONDS_BY_LEVEL, type Workout } from '@/lib/content/workouts';
 import { startPlayback } from '@/lib/core/insights/playback';
 import { useServices } from '@/lib/core/services/context';
 import { useToday } from '@/lib/core/services/today';
 import { useRecordStore } from '@/lib/core/store/hooks';
+
+import { unfinishedSessionValue, type WorkoutSession } from './workoutSession';
 
 /** Returns the unfinished session of `workout` under the route parameter `resume`, or a new one. */
 export function useInitialSession(workout: Workout): WorkoutSession {

@@ -1,8 +1,6 @@
 import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartScale } from './chartScale';
-
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/layout';
 import { type ChartData, listAxisTicks } from '@/lib/core/insights/trendChart';
@@ -14,6 +12,8 @@ import {
   type WeightUnit,
 } from '@/lib/core/model/units';
 import { spacing, textVariants } from '@/lib/theme/tokens';
+
+import type { ChartScale } from './chartScale';
 
 const VALUE_AXIS_WIDTH = 38;
 const MAX_DAYS_WITHOUT_YEAR = 300;

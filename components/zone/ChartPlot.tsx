@@ -2,12 +2,12 @@ import { memo } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { Curve, VictoryLine, VictoryScatter } from 'victory-native';
 
-import { type ChartScale, PLOT_INSET } from './chartScale';
-
 import type { ChartBand, ChartData } from '@/lib/core/insights/trendChart';
 import { getZoneLimits } from '@/lib/core/insights/zone';
 import { usePalette } from '@/lib/theme/palette';
 import { spacing, textVariants } from '@/lib/theme/tokens';
+
+import { type ChartScale, PLOT_INSET } from './chartScale';
 
 export type ChartMarker = { day: number; label: string };
 
@@ -140,9 +140,7 @@ export const ChartPlot = memo(function ChartPlot({ data, scale, markers }: Props
           {...victoryProps}
           data={readings}
           y="reading"
-          dataComponent={
-            <ReadingDot radius={getDotRadius(readings.length)} color={palette.text} />
-          }
+          dataComponent={<ReadingDot radius={getDotRadius(readings.length)} color={palette.text} />}
         />
       )}
       {data.points.length > 1 && (

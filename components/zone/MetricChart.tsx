@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import { TrendChart } from './TrendChart';
-
 import type { MetricStatus } from '@/lib/core/insights/metricStatus';
 import { buildChartData } from '@/lib/core/insights/trendChart';
 import { toDayNumber } from '@/lib/core/model/localDate';
@@ -9,6 +7,8 @@ import type { Metric } from '@/lib/core/model/units';
 import { useToday } from '@/lib/core/services/today';
 import { useProfile, useRecords } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
+
+import { TrendChart } from './TrendChart';
 
 /** A history shorter than the range fills the chart, down to this many days. */
 const MIN_DAY_COUNT = 7;

@@ -1,5 +1,3 @@
-import { ZoneBadge } from './ZoneBadge';
-
 import { HintText } from '@/components/ui/AppText';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { Column, Row } from '@/components/ui/layout';
@@ -10,6 +8,8 @@ import { useToday } from '@/lib/core/services/today';
 import { useProfile } from '@/lib/core/store/hooks';
 import { t } from '@/lib/i18n';
 import { formatShortDate } from '@/lib/i18n/dates';
+
+import { ZoneBadge } from './ZoneBadge';
 
 export function describeValueSource(
   { isEstimate, latestDay }: MetricStatus,

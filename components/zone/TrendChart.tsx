@@ -2,10 +2,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DateAxis, ValueAxis } from './ChartAxes';
-import { type ChartMarker, ChartPlot } from './ChartPlot';
-import { createChartScale } from './chartScale';
-
 import { AppText, HintText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/layout';
 import type { ChartData, ChartPoint } from '@/lib/core/insights/trendChart';
@@ -20,6 +16,10 @@ import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes, spacing } from '@/lib/theme/tokens';
+
+import { DateAxis, ValueAxis } from './ChartAxes';
+import { type ChartMarker, ChartPlot } from './ChartPlot';
+import { createChartScale } from './chartScale';
 
 const NO_MARKERS: ChartMarker[] = [];
 const DOT_SIZE = 14;

@@ -1,3 +1,5 @@
+import { set } from 'date-fns';
+
 import { CONSENT_VERSION } from '@/lib/core/model/consent';
 import { type LocalDate, shiftDate, toStartOfDay } from '@/lib/core/model/localDate';
 import {
@@ -9,7 +11,6 @@ import {
 } from '@/lib/core/model/records';
 import type { Metric } from '@/lib/core/model/units';
 import type { RecordStore } from '@/lib/core/store/recordStore';
-import { set } from 'date-fns';
 
 import { SeededRandom } from './random';
 import type { DemoScenario } from './scenarios';

@@ -1,9 +1,10 @@
+import { format, isValid, parse } from 'date-fns';
+import { useState } from 'react';
+
 import { BareInput } from '@/components/ui/LabeledInput';
 import type { DatePickerProps } from '@/lib/core/services/datePicker';
 import { usePalette } from '@/lib/theme/palette';
 import { radii, sizes } from '@/lib/theme/tokens';
-import { format, isValid, parse } from 'date-fns';
-import { useState } from 'react';
 
 const PATTERNS = { date: 'd MMM yyyy', time: 'h:mm aaa' };
 const WIDTHS = { date: 128, time: 104 };

@@ -1,3 +1,5 @@
+import { generateHistory, saveDrafts } from '@/dev/demo/history';
+import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
 import { toLocalDate } from '@/lib/core/model/localDate';
 import { parseDeviceValue } from '@/lib/core/store/deviceValue';
 import { decodeEnvelope, getDeviceValueKey } from '@/lib/core/store/storageFormat';
@@ -8,9 +10,6 @@ import { StandInCloudServer } from './cloudServer';
 import { STAND_IN_ACCOUNT_ID as accountId, StandInCloudSync } from './cloudSync';
 import type { StandInOptions } from './options';
 import { SyncDevice } from './syncDevice';
-
-import { generateHistory, saveDrafts } from '@/dev/demo/history';
-import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
 
 type Scenario = (cloud: StandInCloudSync, options: StandInOptions) => unknown;
 

@@ -1,20 +1,19 @@
+import { DEV_CONTACT_EMAIL, getDevApiUrl } from '@/dev/communitySettings';
+import { SeededRandom } from '@/dev/demo/random';
+import { createFakeEntitlementService } from '@/dev/FakeEntitlementService';
 import { createCommunityServer } from '@/lib/core/services/communityServer';
 import type { Services } from '@/lib/core/services/services';
 
-import { DatePickerStandIn } from './DatePickerStandIn';
 import { createStandInBiometricLock } from './biometricLock';
 import { createScenarioCloud } from './cloudScenarios';
 import { consoleCrashReporter } from './crashReporter';
+import { DatePickerStandIn } from './DatePickerStandIn';
 import { standInDialogs } from './dialogs';
 import { createStandInDocuments } from './documents';
 import type { StandInOptions } from './options';
 import { createStandInPhotoFiles } from './photoFiles';
 import { createStandInCamera, createStandInLibrary } from './photoSources';
 import { createReminderStandIn } from './reminders';
-
-import { createFakeEntitlementService } from '@/dev/FakeEntitlementService';
-import { DEV_CONTACT_EMAIL, getDevApiUrl } from '@/dev/communitySettings';
-import { SeededRandom } from '@/dev/demo/random';
 
 const doNothing = (): void => undefined;
 

@@ -1,12 +1,13 @@
+import { useEffect } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+
 import { AppText, HintText } from '@/components/ui/AppText';
 import { AppButton } from '@/components/ui/buttons';
 import { Column, Surface } from '@/components/ui/layout';
 import type { DialogOption, Dialogs } from '@/lib/core/services/dialogs';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme/tokens';
-import { useEffect } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { create } from 'zustand';
 
 type DialogContent = { title: string; message?: string; options: readonly DialogOption[] };
 type OpenDialog = DialogContent & { resolve(index: number): void };

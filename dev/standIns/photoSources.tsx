@@ -1,8 +1,9 @@
-import type { PhotoCamera, ViewfinderProps } from '@/lib/core/services/camera';
-import type { PhotoLibrary } from '@/lib/core/services/photoLibrary';
 import { format, subDays } from 'date-fns';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
+
+import type { PhotoCamera, ViewfinderProps } from '@/lib/core/services/camera';
+import type { PhotoLibrary } from '@/lib/core/services/photoLibrary';
 
 import type { StandInOptions } from './options';
 import { drawSamplePicture } from './samplePicture';

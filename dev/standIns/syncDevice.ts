@@ -1,9 +1,9 @@
+import { RecordStore } from '@/lib/core/store/recordStore';
+import { SyncEngine } from '@/lib/core/sync/syncEngine';
+
 import type { StandInCloudServer } from './cloudServer';
 import { StandInCloudSync } from './cloudSync';
 import { createMemoryStorage } from './memoryStorage';
-
-import { RecordStore } from '@/lib/core/store/recordStore';
-import { SyncEngine } from '@/lib/core/sync/syncEngine';
 
 let lastId = 0;
 

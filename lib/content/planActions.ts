@@ -1,6 +1,6 @@
-import type { CounterMove } from './triggers';
-
 import type { Phase } from '@/lib/core/model/records';
+
+import type { CounterMove } from './triggers';
 
 export const PLAN_ACTIONS = {
   protein: {

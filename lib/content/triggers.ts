@@ -1,6 +1,6 @@
-import type { SourceId } from './sources';
-
 import type { CustomTrigger } from '@/lib/core/model/records';
+
+import type { SourceId } from './sources';
 
 export type CounterMove = {
   title: string;

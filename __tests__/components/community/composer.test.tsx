@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl, readCollections, typeText } from '@/__tests__/support/renderApp';
+
 import {
   choosePostOption,
   flushRequests,
@@ -9,8 +11,6 @@ import {
   renderCommunity,
   submitPost,
 } from './renderCommunity';
-
-import { pressControl, readCollections, typeText } from '@/__tests__/support/renderApp';
 
 const listSentPosts = (server) => server.listRequests('POST /posts').map(({ body }) => body);
 const getSendButton = () => screen.getByRole('button', { name: 'Post' });

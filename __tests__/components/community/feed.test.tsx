@@ -3,15 +3,15 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { createServerWithPosts } from '@/__tests__/lib/core/community/fakeServer';
+import { advanceTime } from '@/__tests__/support/renderApp';
+
 import {
   flushRequests,
   pressAndFlush,
   relaunchCommunity,
   renderCommunity,
 } from './renderCommunity';
-
-import { createServerWithPosts } from '@/__tests__/lib/core/community/fakeServer';
-import { advanceTime } from '@/__tests__/support/renderApp';
 
 const getListProps = () => screen.UNSAFE_getByType(FlashList).props;
 const listBodies = () => getListProps().data.map(({ body }) => body);

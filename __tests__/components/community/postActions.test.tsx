@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createServerWithPosts, OWN_HANDLE } from '@/__tests__/lib/core/community/fakeServer';
+import { advanceTime } from '@/__tests__/support/renderApp';
+
 import {
   choosePostOption,
   flushRequests,
@@ -8,9 +11,6 @@ import {
   renderCommunity,
   submitPost,
 } from './renderCommunity';
-
-import { createServerWithPosts, OWN_HANDLE } from '@/__tests__/lib/core/community/fakeServer';
-import { advanceTime } from '@/__tests__/support/renderApp';
 
 const ADD_HEART = 'PUT /posts/post-1/reactions/heart';
 const MUTED_HANDLE = 'LoudCrow13';

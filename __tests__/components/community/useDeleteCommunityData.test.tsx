@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { openComposer, pressAndFlush, relaunchCommunity, renderCommunity } from './renderCommunity';
-
 import { advanceTime, pressControl, typeText } from '@/__tests__/support/renderApp';
+
+import { openComposer, pressAndFlush, relaunchCommunity, renderCommunity } from './renderCommunity';
 
 async function readStorage(storage) {
   return JSON.stringify(await storage.multiGet(await storage.getAllKeys()));

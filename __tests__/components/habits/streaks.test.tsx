@@ -8,7 +8,7 @@ const withCheckIns = (...daysAgoList) => ({
 });
 
 describe('Today', () => {
-  test('acceptance check 4: a return after two missed days is a welcomed comeback', async () => {
+  test('acceptance 4: a return after two missed days is a welcomed comeback', async () => {
     await renderApp({ records: withCheckIns(7, 6, 5, 4, 3, 0) });
     expect(screen.getByText('Comeback: day 1')).toBeOnTheScreen();
     expect(screen.getByText('6 more for the badge')).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDaily, createLog } from '../../lib/core/insights/insightFixtures';
-import { pressControl, renderApp, TODAY } from '../../support/renderApp';
-
 import { getTipOfTheDay } from '@/lib/content/tips';
 import { t } from '@/lib/i18n';
+
+import { createDaily, createLog } from '../../lib/core/insights/insightFixtures';
+import { pressControl, renderApp, TODAY } from '../../support/renderApp';
 
 describe('tips', () => {
   test('acceptance 12: after a change to tapering, the tip of the day is a tapering tip', async () => {

@@ -117,10 +117,13 @@ test('an older consent version asks for consent again', async () => {
 test.each([
   ['176', 1],
   ['80', 0],
-])('beside a starting weight of 118 kg, a goal of %s gets %i unit questions', async (text, count) => {
-  await openMedicationStep();
-  await pressControl('Continue');
-  await typeText('Goal weight', text);
-  await typeText('Weight before treatment', '118');
-  expect(screen.queryAllByText(/Is it in the right unit/)).toHaveLength(count);
-});
+])(
+  'beside a starting weight of 118 kg, a goal of %s gets %i unit questions',
+  async (text, count) => {
+    await openMedicationStep();
+    await pressControl('Continue');
+    await typeText('Goal weight', text);
+    await typeText('Weight before treatment', '118');
+    expect(screen.queryAllByText(/Is it in the right unit/)).toHaveLength(count);
+  },
+);

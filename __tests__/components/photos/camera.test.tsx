@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { leaveAndReturn, navigate, renderPhotos } from './photoFixtures';
-
 import { advanceTime, pressControl, readCollections, TODAY } from '@/__tests__/support/renderApp';
+
+import { leaveAndReturn, navigate, renderPhotos } from './photoFixtures';
 
 const GUIDE_LABEL = 'Show your last photo as a guide';
 

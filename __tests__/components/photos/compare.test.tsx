@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listImageUris, PHOTOS, renderPhotos } from './photoFixtures';
-
 import { pressControl, TODAY } from '@/__tests__/support/renderApp';
 import { generateHistory } from '@/dev/demo/history';
 import { DEMO_SCENARIOS } from '@/dev/demo/scenarios';
+
+import { listImageUris, PHOTOS, renderPhotos } from './photoFixtures';
 
 const measurements = [
   { id: 'first', date: '2026-06-12', metric: 'weight', value: 74.26 },

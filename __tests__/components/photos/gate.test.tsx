@@ -1,7 +1,13 @@
-import { readdirSync } from 'node:fs';
-
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { readdirSync } from 'node:fs';
+
+import {
+  advanceTime,
+  pressControl,
+  readCollections,
+  typeText,
+} from '@/__tests__/support/renderApp';
 
 import {
   countMountedImages,
@@ -11,13 +17,6 @@ import {
   renderPhotos,
   setAppState,
 } from './photoFixtures';
-
-import {
-  advanceTime,
-  pressControl,
-  readCollections,
-  typeText,
-} from '@/__tests__/support/renderApp';
 
 const PHOTO_ROUTES = readdirSync('app', { recursive: true })
   .filter((filePath) => /photos\/.*\.tsx$/.test(filePath))

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { listImageUris, navigate, PHOTOS, renderPhotos } from './photoFixtures';
-
 import {
   advanceTime,
   pressControl,
@@ -11,6 +9,8 @@ import {
 } from '@/__tests__/support/renderApp';
 import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
 import { createStandInPhotoFiles } from '@/dev/standIns/photoFiles';
+
+import { listImageUris, navigate, PHOTOS, renderPhotos } from './photoFixtures';
 
 test('each picked image is added on its capture date', async () => {
   const { storage } = await renderPhotos({ photos: [], controls: { libraryPhotos: '2' } });

@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { listImageUris, renderPhotos } from './photoFixtures';
-
 import {
   advanceTime,
   pressControl,
@@ -10,6 +8,8 @@ import {
   typeText,
 } from '@/__tests__/support/renderApp';
 import { RecordStore } from '@/lib/core/store/recordStore';
+
+import { listImageUris, renderPhotos } from './photoFixtures';
 
 async function openViewer(options) {
   const app = await renderPhotos(options);

@@ -1,12 +1,12 @@
+import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { Phase, Profile } from '@/lib/core/model/records';
+
 import { EVERY_PHASE_TIPS } from './everyPhase';
 import { MAINTAINING_TIPS } from './maintaining';
 import { STARTING_TIPS } from './starting';
 import { STOPPED_TIPS } from './stopped';
 import { TAPERING_TIPS } from './tapering';
 import type { Tip } from './tip';
-
-import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { Phase, Profile } from '@/lib/core/model/records';
 
 type TipAudience = Pick<Profile, 'unit' | 'isTakingMedication' | 'isWeightTrackingPaused'>;
 

@@ -1,10 +1,10 @@
 import createClient from 'openapi-fetch';
 
+import type { Services } from '@/lib/core/services/services';
+
 import { CommunityRequestError } from './errors';
 import type { operations, paths } from './schema';
 import type { ApiError, NewPost, ReactionKind } from './types';
-
-import type { Services } from '@/lib/core/services/services';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

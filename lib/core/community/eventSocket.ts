@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import type { Services } from '@/lib/core/services/services';
+
 import { getRetryDelayMs } from './errors';
 import type { CommunityEvent } from './types';
-
-import type { Services } from '@/lib/core/services/services';
 
 type SocketListener = { onConnect(): void; onEvent(event: CommunityEvent): void };
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { POST_TAGS } from './types';
-
 import { defineDeviceValue } from '@/lib/core/store/deviceValue';
+
+import { POST_TAGS } from './types';
 
 const draftSchema = z.object({
   /** Sent as the post's id, which makes a retry idempotent. Each edit replaces it. */

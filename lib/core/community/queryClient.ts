@@ -5,10 +5,10 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
+import type { KeyValueStorage } from '@/lib/core/services/storage';
+
 import { getRetryDelayMs, hasErrorCode, isTransientError } from './errors';
 import type { PostPages } from './postPages';
-
-import type { KeyValueStorage } from '@/lib/core/services/storage';
 
 /** Outside the record store's key prefix. */
 const STORAGE_KEY = 'community/cache';

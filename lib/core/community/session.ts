@@ -1,11 +1,11 @@
+import type { Services } from '@/lib/core/services/services';
+
 import { type CommunityApi, createCommunityApi } from './api';
 import { CredentialStore } from './credentials';
 import { hasErrorCode } from './errors';
 import { EventSocket } from './eventSocket';
 import { PostCache } from './postCache';
 import { createPersistOptions, createQueryClient, queryKeys } from './queryClient';
-
-import type { Services } from '@/lib/core/services/services';
 
 /** The community's client, caches and identity. Constructing it makes no request. */
 export class CommunitySession {

@@ -1,6 +1,6 @@
-import { createRejection, type ImportRejection } from './importResult';
-
 import { t } from '@/lib/i18n';
+
+import { createRejection, type ImportRejection } from './importResult';
 
 const MAX_FILE_MEGABYTES = 10;
 const MAX_ROW_COUNT = 100_000;

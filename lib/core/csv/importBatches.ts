@@ -1,6 +1,6 @@
-import type { ImportedMeasurement } from './importResult';
-
 import type { Measurement, RecordDraft } from '@/lib/core/model/records';
+
+import type { ImportedMeasurement } from './importResult';
 
 /** The measurements that remain of one import. `importedAt` is in milliseconds since the epoch. */
 export type ImportBatch = { importedAt: number; ids: string[] };

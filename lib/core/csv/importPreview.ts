@@ -1,6 +1,6 @@
-import type { ImportedMeasurement } from './importResult';
-
 import { METRICS } from '@/lib/core/model/units';
+
+import type { ImportedMeasurement } from './importResult';
 
 /** One person's weight does not differ by this ratio within a day. */
 const MAX_DAILY_WEIGHT_RATIO = 1.1;

@@ -1,3 +1,7 @@
+import type { LocalDate } from '@/lib/core/model/localDate';
+import { isInMetricRange, type WeightUnit } from '@/lib/core/model/units';
+import { t } from '@/lib/i18n';
+
 import { type DateOrder, inferDateOrder } from './dateCells';
 import { checkFileText } from './fileChecks';
 import {
@@ -21,10 +25,6 @@ import { parseSourceRows } from './sourceRows';
 import { type Steps, visitInSteps } from './steps';
 import { getCellText, readTable, type Table, type TableRow } from './table';
 import { convertAmount } from './valueCells';
-
-import type { LocalDate } from '@/lib/core/model/localDate';
-import { isInMetricRange, type WeightUnit } from '@/lib/core/model/units';
-import { t } from '@/lib/i18n';
 
 /** Answers to `needsInput` results. What the file itself states takes precedence. */
 export type ImportAnswers = {

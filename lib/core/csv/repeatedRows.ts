@@ -1,9 +1,9 @@
+import { countDaysBetween } from '@/lib/core/model/localDate';
+
 import { hasTimeOfDay } from './dateCells';
 import type { SkipReason } from './importResult';
 import type { Layout } from './layouts';
 import type { DatedRow } from './rowDates';
-
-import { countDaysBetween } from '@/lib/core/model/localDate';
 
 function joinReadings({ readings }: DatedRow): string {
   return readings.map(({ quantity, number }) => `${quantity}=${number}`).join();

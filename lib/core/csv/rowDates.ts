@@ -1,8 +1,8 @@
+import { countDaysBetween, type LocalDate } from '@/lib/core/model/localDate';
+
 import type { DateOrder } from './dateCells';
 import type { SkippedRow } from './importResult';
 import type { SourceRow } from './sourceRows';
-
-import { countDaysBetween, type LocalDate } from '@/lib/core/model/localDate';
 
 export type DatedRow = Omit<SourceRow, 'dates'> & { date: LocalDate };
 

@@ -1,3 +1,5 @@
+import { parseDecimal } from '@/lib/core/model/decimal';
+
 import { findQuantity, findUnit, isDerivedValueName } from './columns';
 import { type DateCandidates, isTimeOnly, parseDateCell } from './dateCells';
 import type { SkippedRow } from './importResult';
@@ -5,8 +7,6 @@ import type { Quantity, SourceUnit } from './layouts';
 import { type Steps, visitInSteps } from './steps';
 import { getCellText, type Table, type TableRow } from './table';
 import { type Amount, getDimension, parseAmount, POUNDS_PER_STONE } from './valueCells';
-
-import { parseDecimal } from '@/lib/core/model/decimal';
 
 export type Reading = Amount & { quantity: Quantity; cellText: string };
 

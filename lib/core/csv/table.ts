@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { t } from '@/lib/i18n';
+
 import {
   type Columns,
   findUnit,
@@ -15,8 +17,6 @@ import {
   truncateCellText,
 } from './importResult';
 import type { SourceUnit } from './layouts';
-
-import { t } from '@/lib/i18n';
 
 export type TableRow = { rowNumber: number; cells: string[] };
 

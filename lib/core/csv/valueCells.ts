@@ -1,8 +1,8 @@
-import { findUnit } from './columns';
-import type { Quantity, SourceUnit } from './layouts';
-
 import { parseDecimal } from '@/lib/core/model/decimal';
 import { toMetricValue, type WeightUnit } from '@/lib/core/model/units';
+
+import { findUnit } from './columns';
+import type { Quantity, SourceUnit } from './layouts';
 
 /** A number from the file, with its unit where the file states one. */
 export type Amount = { number: number; unit: SourceUnit | undefined };

@@ -1,10 +1,10 @@
+import { type LocalDate, toDayNumber, toLocalDate } from '@/lib/core/model/localDate';
+import type { Collections } from '@/lib/core/model/records';
+
 import { listAlerts } from './alerts';
 import type { BadgeCode } from './badges';
 import { getHabitSummary, type HabitSummary } from './habits';
 import type { MilestoneTrack } from './milestones';
-
-import { type LocalDate, toDayNumber, toLocalDate } from '@/lib/core/model/localDate';
-import type { Collections } from '@/lib/core/model/records';
 
 /** An earned badge or a reached milestone. `day` is the day number on which that happened. */
 export type Achievement = { id: string; day: number } & (

@@ -1,3 +1,7 @@
+import { fromDayNumber, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { Collections } from '@/lib/core/model/records';
+import { sliceByDate } from '@/lib/core/model/sorted';
+
 import {
   ALERT_METRICS,
   type AlertLevel,
@@ -8,10 +12,6 @@ import {
 import { type DailySeries, getMetricSeries, sliceSeries } from './series';
 import { isRising, RISE_LOOKBACK_DAYS, type SustainedRise } from './sustainedRise';
 import { findZoneTarget, listZoneTargets } from './zoneHistory';
-
-import { fromDayNumber, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { Collections } from '@/lib/core/model/records';
-import { sliceByDate } from '@/lib/core/model/sorted';
 
 type MeasuredCollections = Pick<Collections, 'measurements' | 'goals'>;
 type AlertCollections = MeasuredCollections & Pick<Collections, 'profiles' | 'alertDismissals'>;

@@ -1,9 +1,9 @@
+import { toDayNumber, toLocalDate } from '@/lib/core/model/localDate';
+import type { Collections } from '@/lib/core/model/records';
+
 import { findFirstCompletion, getCurrentLength, type Run } from './runs';
 import type { DailySeries } from './series';
 import type { StreakRuns } from './streak';
-
-import { toDayNumber, toLocalDate } from '@/lib/core/model/localDate';
-import type { Collections } from '@/lib/core/model/records';
 
 export const BADGE_TARGETS = {
   firstLog: 1,

@@ -1,5 +1,3 @@
-import { calculateMean } from './statistics';
-
 import {
   getWeekdayIndex,
   type LocalDate,
@@ -8,6 +6,8 @@ import {
 } from '@/lib/core/model/localDate';
 import type { FoodNoiseLog } from '@/lib/core/model/records';
 import { sliceByDate } from '@/lib/core/model/sorted';
+
+import { calculateMean } from './statistics';
 
 export const CRAVINGS_WINDOW_DAYS = 28;
 export const MIN_CRAVINGS_LOG_COUNT = 7;

@@ -1,12 +1,12 @@
-import { calculateMeanIntensity } from './cravings';
-import { calculateMean } from './statistics';
-
 import {
   type CheckIn,
   type FoodNoiseLog,
   HUNGER_TYPES,
   type HungerType,
 } from '@/lib/core/model/records';
+
+import { calculateMeanIntensity } from './cravings';
+import { calculateMean } from './statistics';
 
 const SHORT_SLEEP_HOURS = 7;
 const MIN_SLEEP_GROUP_DAYS = 5;

@@ -1,3 +1,6 @@
+import { fromDayNumber, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { Collections, Goal } from '@/lib/core/model/records';
+
 import { type Badge, listBadges } from './badges';
 import { listMilestoneTracks, type MilestoneTrack } from './milestones';
 import { getLongestLength, getRunEnd, type Run } from './runs';
@@ -10,9 +13,6 @@ import {
   summarizeStreaks,
 } from './streak';
 import { listDailyZones, listZoneTargets } from './zoneHistory';
-
-import { fromDayNumber, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { Collections, Goal } from '@/lib/core/model/records';
 
 export type HabitSummary = {
   /** The day number of `today`. */

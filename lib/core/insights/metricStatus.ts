@@ -1,11 +1,11 @@
+import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { Collections, Phase } from '@/lib/core/model/records';
+import type { Metric } from '@/lib/core/model/units';
+
 import { type DailySeries, getMetricSeries, sliceSeries } from './series';
 import { calculateWeeklySlope } from './statistics';
 import { classifyZone, getZoneValue, type Zone, ZONE_WINDOW_DAYS, type ZoneValue } from './zone';
 import { type DatedTarget, findZoneTarget, listDailyZones, listZoneTargets } from './zoneHistory';
-
-import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { Collections, Phase } from '@/lib/core/model/records';
-import type { Metric } from '@/lib/core/model/units';
 
 /** 'approaching' is above the green range with a falling trend. */
 export type ZoneDirection = 'inRange' | 'above' | 'approaching' | 'below';

@@ -1,7 +1,7 @@
-import { findFirstCompletion, getCurrentLength, type Run } from './runs';
-
 import { toDayNumber } from '@/lib/core/model/localDate';
 import type { ActivityLog, Collections, Phase, PhasePeriod } from '@/lib/core/model/records';
+
+import { findFirstCompletion, getCurrentLength, type Run } from './runs';
 
 const PHASE_DAY_TARGETS = [30, 90, 180, 365];
 const GREEN_DAY_TARGETS = [7, 28, 90, 180];

@@ -1,8 +1,3 @@
-import { sumMinutes } from './activity';
-import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
-import { getMetricStatus } from './metricStatus';
-import { calculateMean } from './statistics';
-
 import {
   BELOW_RANGE_ACTION_IDS,
   DEFAULT_ACTION_IDS,
@@ -13,6 +8,11 @@ import { type CounterMove, findTrigger } from '@/lib/content/triggers';
 import { type LocalDate, shiftDate, toDayNumber } from '@/lib/core/model/localDate';
 import type { Collections, FoodNoiseLog, Phase } from '@/lib/core/model/records';
 import { sliceByDate } from '@/lib/core/model/sorted';
+
+import { sumMinutes } from './activity';
+import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
+import { getMetricStatus } from './metricStatus';
+import { calculateMean } from './statistics';
 
 export const PLAN_FACTORS = ['foodNoise', 'sleep', 'activity'] as const;
 export type PlanFactor = (typeof PLAN_FACTORS)[number];

@@ -1,3 +1,6 @@
+import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+import type { AlertDismissal, MeasurementSample } from '@/lib/core/model/records';
+
 import { buildDailySeries, type DailySeries } from './series';
 import {
   calculateRecentSlope,
@@ -7,9 +10,6 @@ import {
   type SustainedRise,
 } from './sustainedRise';
 import { getZoneValue } from './zone';
-
-import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
-import type { AlertDismissal, MeasurementSample } from '@/lib/core/model/records';
 
 export const ALERT_METRICS = ['weight', 'waist', 'bodyFat'] as const;
 export type AlertMetric = (typeof ALERT_METRICS)[number];

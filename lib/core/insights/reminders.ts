@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { CravingPeak } from './cravings';
-
 import type { Phase } from '@/lib/core/model/records';
+
+import type { CravingPeak } from './cravings';
 
 const EDITABLE_REMINDER_KINDS = ['weighIn', 'foodNoise', 'checkIn'] as const;
 export type EditableReminderKind = (typeof EDITABLE_REMINDER_KINDS)[number];

@@ -1,6 +1,6 @@
-import { getCurrentLength, getLongestLength, getRunEnd, listRuns, type Run } from './runs';
-
 import { getWeekdayIndex, type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
+
+import { getCurrentLength, getLongestLength, getRunEnd, listRuns, type Run } from './runs';
 
 export type Streak = { current: number; best: number };
 export type Streaks = Record<'logging' | 'comeback', Streak>;

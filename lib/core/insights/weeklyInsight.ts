@@ -1,10 +1,3 @@
-import { calculateMeanIntensity } from './cravings';
-import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
-import { getMetricSeries } from './series';
-import { calculateMean } from './statistics';
-import { getZoneValue } from './zone';
-import { listDailyZones, listZoneTargets } from './zoneHistory';
-
 import {
   fromDayNumber,
   getWeekStart,
@@ -14,6 +7,13 @@ import {
 } from '@/lib/core/model/localDate';
 import type { Collections, HungerType } from '@/lib/core/model/records';
 import { findEffectiveEntry, sliceByDate } from '@/lib/core/model/sorted';
+
+import { calculateMeanIntensity } from './cravings';
+import { findDominantHungerType, rankTriggers } from './foodNoiseSummary';
+import { getMetricSeries } from './series';
+import { calculateMean } from './statistics';
+import { getZoneValue } from './zone';
+import { listDailyZones, listZoneTargets } from './zoneHistory';
 
 const MIN_LOGGED_DAYS = 3;
 

@@ -1,8 +1,8 @@
-import { buildDailySeries, type DailySeries, sliceSeries } from './series';
-
 import { type LocalDate, toDayNumber } from '@/lib/core/model/localDate';
 import type { MeasurementSample } from '@/lib/core/model/records';
 import { findPartitionIndex } from '@/lib/core/model/sorted';
+
+import { buildDailySeries, type DailySeries, sliceSeries } from './series';
 
 export type Zone = 'green' | 'yellow' | 'red';
 /** `greenPct` 2 means 2% of `baseline`. */

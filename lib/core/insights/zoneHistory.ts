@@ -1,3 +1,8 @@
+import { toDayNumber } from '@/lib/core/model/localDate';
+import type { Goal } from '@/lib/core/model/records';
+import { findPartitionIndex } from '@/lib/core/model/sorted';
+import type { Metric } from '@/lib/core/model/units';
+
 import type { DailySeries, DailyValue } from './series';
 import {
   classifyZone,
@@ -6,11 +11,6 @@ import {
   ZONE_WINDOW_DAYS,
   type ZoneTarget,
 } from './zone';
-
-import { toDayNumber } from '@/lib/core/model/localDate';
-import type { Goal } from '@/lib/core/model/records';
-import { findPartitionIndex } from '@/lib/core/model/sorted';
-import type { Metric } from '@/lib/core/model/units';
 
 /** A target that applies from `day` until the next one. */
 export type DatedTarget = ZoneTarget & { day: number };

@@ -127,7 +127,6 @@ export type CustomTrigger = RecordOf<'customTriggers'>;
 export type CheckIn = RecordOf<'checkIns'>;
 export type ActivityLog = RecordOf<'activities'>;
 export type ProgressPhoto = RecordOf<'photos'>;
-export type EarnedBadge = RecordOf<'badges'>;
 export type AlertDismissal = RecordOf<'alertDismissals'>;
 
 export type MeasurementSample = { date: LocalDate; value: number };

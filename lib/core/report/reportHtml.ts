@@ -1,3 +1,7 @@
+import type { LocalDate } from '@/lib/core/model/localDate';
+import { t } from '@/lib/i18n';
+import { formatFullDate } from '@/lib/i18n/dates';
+
 import { type Markup, markup } from './markup';
 import type { ReportData } from './reportData';
 import {
@@ -9,10 +13,6 @@ import {
   WEIGHT_SECTIONS,
 } from './reportSections';
 import { formatDateRange, listSummaryFacts, listSummaryFigures } from './reportSummary';
-
-import type { LocalDate } from '@/lib/core/model/localDate';
-import { t } from '@/lib/i18n';
-import { formatFullDate } from '@/lib/i18n/dates';
 
 // The bands differ in lightness and are labelled, so they can be told apart in greyscale.
 const STYLES = markup`<style>

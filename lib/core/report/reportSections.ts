@@ -1,14 +1,14 @@
-import { type Markup, markup } from './markup';
-import type { ReportData } from './reportData';
-import { formatSignedChange, type SummaryFact, type SummaryFigure } from './reportSummary';
-import { renderWeightChart } from './weightChart';
-
 import type { DailyValue } from '@/lib/core/insights/series';
 import { getZoneLimits } from '@/lib/core/insights/zone';
 import { fromDayNumber } from '@/lib/core/model/localDate';
 import { formatDisplayValue, formatMeasurement } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
+
+import { type Markup, markup } from './markup';
+import type { ReportData } from './reportData';
+import { formatSignedChange, type SummaryFact, type SummaryFigure } from './reportSummary';
+import { renderWeightChart } from './weightChart';
 
 export const REPORT_SECTIONS = [
   'weightChart',

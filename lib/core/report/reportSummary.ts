@@ -1,5 +1,3 @@
-import type { DateRange, ReportData } from './reportData';
-
 import type { AlertEpisode } from '@/lib/core/insights/alerts';
 import { countDaysBetween } from '@/lib/core/model/localDate';
 import type { Profile } from '@/lib/core/model/records';
@@ -12,6 +10,8 @@ import {
 } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
+
+import type { DateRange, ReportData } from './reportData';
 
 export type SummaryFigure = { label: string; value: string; detail: string };
 export type SummaryFact = { label: string; lines: string[] };

@@ -1,6 +1,3 @@
-import { type Markup, markup } from './markup';
-import type { ReportData } from './reportData';
-
 import {
   buildChartData,
   type ChartBand,
@@ -12,6 +9,9 @@ import { fromDayNumber, toDayNumber } from '@/lib/core/model/localDate';
 import { toDisplayValue, toMetricValue, type WeightUnit } from '@/lib/core/model/units';
 import { t } from '@/lib/i18n';
 import { formatFullDate } from '@/lib/i18n/dates';
+
+import { type Markup, markup } from './markup';
+import type { ReportData } from './reportData';
 
 type Weight = NonNullable<ReportData['weight']>;
 type Scales = { toX(day: number): number; toY(weightKg: number): number };

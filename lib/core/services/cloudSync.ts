@@ -1,9 +1,9 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { z } from 'zod';
 
-import { CLOUD_ERROR_CODES, CloudError } from './cloudError';
-
 import { loadNativeCloudSync, type NativeCallName } from '@/modules/cloud-sync';
+
+import { CLOUD_ERROR_CODES, CloudError } from './cloudError';
 
 const failureSchema = z.object({
   code: z.enum(CLOUD_ERROR_CODES).catch('unknown'),

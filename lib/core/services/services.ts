@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { WeightUnit } from '@/lib/core/model/units';
+
 import type { BiometricLock } from './biometricLock';
 import type { PhotoCamera } from './camera';
 import type { Clock } from './clock';
@@ -17,8 +19,6 @@ import type { PhotoLibrary } from './photoLibrary';
 import type { ReminderService } from './reminders';
 import type { SecretStorage } from './secretStorage';
 import type { KeyValueStorage } from './storage';
-
-import type { WeightUnit } from '@/lib/core/model/units';
 
 /** Every platform capability that an entry point supplies to the app. */
 export type Services = {

@@ -2,9 +2,9 @@ import { addDays, startOfDay } from 'date-fns';
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from './context';
-
 import { type LocalDate, toLocalDate } from '@/lib/core/model/localDate';
+
+import { useServices } from './context';
 
 const TodayContext = createContext<LocalDate>('');
 

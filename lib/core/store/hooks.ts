@@ -1,9 +1,6 @@
 import { createContext, use, useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { type DeviceValue, parseDeviceValue } from './deviceValue';
-import type { RecordStore, RecordStoreState } from './recordStore';
-
 import type {
   CollectionName,
   Collections,
@@ -11,6 +8,9 @@ import type {
   PhasePeriod,
   Profile,
 } from '@/lib/core/model/records';
+
+import { type DeviceValue, parseDeviceValue } from './deviceValue';
+import type { RecordStore, RecordStoreState } from './recordStore';
 
 export const RecordStoreContext = createContext<RecordStore | null>(null);
 

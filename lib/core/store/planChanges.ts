@@ -1,8 +1,8 @@
-import type { RecordStore } from './recordStore';
-
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { IS_TAKING_MEDICATION_BY_PHASE, isMedication } from '@/lib/core/model/medication';
 import { type Goal, type Phase, PROFILE_ID } from '@/lib/core/model/records';
+
+import type { RecordStore } from './recordStore';
 
 type GoalChange = Partial<Pick<Goal, 'weightKg' | 'greenPct' | 'yellowPct' | 'waistBaselineDate'>>;
 

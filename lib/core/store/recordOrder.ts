@@ -1,6 +1,6 @@
-import type { AnyRecord } from './storageFormat';
-
 import { findPartitionIndex } from '@/lib/core/model/sorted';
+
+import type { AnyRecord } from './storageFormat';
 
 type SortableRecord = { id: string; updatedAt: number; date?: string; loggedAt?: number };
 

@@ -1,5 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Collections,
+  type RecordDraft,
+} from '@/lib/core/model/records';
+import type { Clock } from '@/lib/core/services/clock';
+import type { KeyValueStorage } from '@/lib/core/services/storage';
+
 import { type DeviceValue, parseDeviceValue } from './deviceValue';
 import { replaceRecords, sortRecords } from './recordOrder';
 import { ShardedStorage } from './shardedStorage';
@@ -10,15 +19,6 @@ import {
   isTombstone,
   type StoredEntry,
 } from './storageFormat';
-
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  type Collections,
-  type RecordDraft,
-} from '@/lib/core/model/records';
-import type { Clock } from '@/lib/core/services/clock';
-import type { KeyValueStorage } from '@/lib/core/services/storage';
 
 export type RecordStoreState = {
   status: 'loading' | 'ready' | 'failed';

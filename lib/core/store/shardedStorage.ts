@@ -1,3 +1,6 @@
+import type { CollectionName } from '@/lib/core/model/records';
+import type { KeyValueStorage } from '@/lib/core/services/storage';
+
 import {
   decodeEnvelope,
   encodeEnvelope,
@@ -9,9 +12,6 @@ import {
   parseStorageKey,
   type StoredEntry,
 } from './storageFormat';
-
-import type { CollectionName } from '@/lib/core/model/records';
-import type { KeyValueStorage } from '@/lib/core/services/storage';
 
 type Shard = {
   collection: CollectionName;

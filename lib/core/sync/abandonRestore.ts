@@ -1,3 +1,6 @@
+import { COLLECTION_NAMES } from '@/lib/core/model/records';
+import type { RecordStore } from '@/lib/core/store/recordStore';
+
 import type { SyncEngine } from './syncEngine';
 import {
   foundGenerationValue,
@@ -6,9 +9,6 @@ import {
   type SyncLink,
   syncLinkValue,
 } from './syncState';
-
-import { COLLECTION_NAMES } from '@/lib/core/model/records';
-import type { RecordStore } from '@/lib/core/store/recordStore';
 
 /** Whether `store` holds anything that the zone of `link` may lack. */
 function hasUnsyncedData(store: RecordStore, link: SyncLink): boolean {

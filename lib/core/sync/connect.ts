@@ -1,10 +1,10 @@
+import { COLLECTION_NAMES } from '@/lib/core/model/records';
+import type { RecordStore } from '@/lib/core/store/recordStore';
+
 import type { SyncRun } from './syncRun';
 import { createLink, foundGenerationValue, syncLinkValue } from './syncState';
 import type { SyncDecision } from './syncStatus';
 import { createZone, deleteZone, readZone, type ZoneState } from './zone';
-
-import { COLLECTION_NAMES } from '@/lib/core/model/records';
-import type { RecordStore } from '@/lib/core/store/recordStore';
 
 export function hasProfile(store: RecordStore): boolean {
   return store.state.getState().collections.profiles.length > 0;

@@ -1,3 +1,5 @@
+import type { RecordStore } from '@/lib/core/store/recordStore';
+
 import type { SyncEngine } from './syncEngine';
 import {
   foundGenerationValue,
@@ -7,8 +9,6 @@ import {
   pendingDeletionsValue,
   syncLinkValue,
 } from './syncState';
-
-import type { RecordStore } from '@/lib/core/store/recordStore';
 
 /** Returns the linked generation and, until a link is confirmed, the one found in iCloud. */
 function listDeletedGenerations(store: RecordStore): Generation[] {

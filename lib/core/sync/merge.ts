@@ -1,7 +1,7 @@
-import type { RecordVersion, RemoteVersion } from './payload';
-
 import type { ProgressPhoto } from '@/lib/core/model/records';
 import type { StoredEntry } from '@/lib/core/store/storageFormat';
+
+import type { RecordVersion, RemoteVersion } from './payload';
 
 export function isLivePhoto(record: RecordVersion): record is ProgressPhoto {
   return 'localFileName' in record;

@@ -1,9 +1,9 @@
+import { hasCloudErrorCode } from '@/lib/core/services/cloudError';
+
 import { isLivePhoto } from './merge';
 import type { RemoteVersion } from './payload';
 import type { SyncRun } from './syncRun';
 import { replacedFileNamesValue } from './syncState';
-
-import { hasCloudErrorCode } from '@/lib/core/services/cloudError';
 
 /** Stores the file names that merging `versions` may orphan, so an interruption leaves no file. */
 export async function rememberReplacedFiles(run: SyncRun, versions: readonly RemoteVersion[]) {

@@ -1,3 +1,6 @@
+import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
+import type { ChangePage } from '@/lib/core/services/cloudSync';
+
 import { sendInBatches } from './batches';
 import { hasProfile } from './connect';
 import { mergeEntry } from './merge';
@@ -5,9 +8,6 @@ import { decodeRemoteRecord, type RemoteVersion } from './payload';
 import { rememberReplacedFiles } from './photoAssets';
 import type { SyncRun } from './syncRun';
 import { MARKER_NAME, toMarkerRecord } from './zone';
-
-import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
-import type { ChangePage } from '@/lib/core/services/cloudSync';
 
 const PAGE_SIZE = 200;
 /** A page touches most shards of a collection, so storing many pages at once saves rewrites. */

@@ -1,3 +1,9 @@
+import { COLLECTION_NAMES, type CollectionName } from '@/lib/core/model/records';
+import { CloudError, type CloudFailure } from '@/lib/core/services/cloudError';
+import type { OutgoingRecord } from '@/lib/core/services/cloudSync';
+import type { RecordStore } from '@/lib/core/store/recordStore';
+import { isTombstone, type StoredEntry } from '@/lib/core/store/storageFormat';
+
 import { sendInBatches } from './batches';
 import { acknowledgeEntry, isLivePhoto } from './merge';
 import { decodeRemoteRecord, encodePayload, type RemoteVersion } from './payload';
@@ -5,12 +11,6 @@ import { mergeVersions } from './pull';
 import type { SyncRun } from './syncRun';
 import type { SyncLink } from './syncState';
 import { toMarkerRecord } from './zone';
-
-import { COLLECTION_NAMES, type CollectionName } from '@/lib/core/model/records';
-import { CloudError, type CloudFailure } from '@/lib/core/services/cloudError';
-import type { OutgoingRecord } from '@/lib/core/services/cloudSync';
-import type { RecordStore } from '@/lib/core/store/recordStore';
-import { isTombstone, type StoredEntry } from '@/lib/core/store/storageFormat';
 
 /** Conflicts and edits during an upload leave entries pending, so a push repeats this often. */
 const MAX_ROUND_COUNT = 4;

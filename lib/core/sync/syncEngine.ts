@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
+
 import { connectToZone } from './connect';
 import { deleteReplacedFiles, downloadMissingPhotos } from './photoAssets';
 import { pullChanges, pullSkippedRecords } from './pull';
@@ -21,8 +23,6 @@ import {
   toSyncProblem,
 } from './syncStatus';
 import { finishPendingDeletions } from './zone';
-
-import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
 
 type Outcome = Partial<Pick<SyncStatus, 'problem' | 'decision'>>;
 

@@ -1,13 +1,13 @@
-import type { RemoteVersion } from './payload';
-import { type SyncLink, syncLinkValue } from './syncState';
-import type { SyncProgress } from './syncStatus';
-
 import { COLLECTION_NAMES, type CollectionName } from '@/lib/core/model/records';
 import type { Clock } from '@/lib/core/services/clock';
 import type { CloudSync } from '@/lib/core/services/cloudSync';
 import type { PhotoFiles } from '@/lib/core/services/photoFiles';
 import type { RecordStore } from '@/lib/core/store/recordStore';
 import type { StoredEntry } from '@/lib/core/store/storageFormat';
+
+import type { RemoteVersion } from './payload';
+import { type SyncLink, syncLinkValue } from './syncState';
+import type { SyncProgress } from './syncStatus';
 
 export type SyncDependencies = {
   store: RecordStore;

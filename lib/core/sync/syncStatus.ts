@@ -1,6 +1,6 @@
-import type { ZoneMarker } from './syncState';
-
 import type { CloudErrorCode } from '@/lib/core/services/cloudError';
+
+import type { ZoneMarker } from './syncState';
 
 /** A question that the user must answer before any record is exchanged. */
 export type SyncDecision = {

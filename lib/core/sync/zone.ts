@@ -1,8 +1,8 @@
+import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
+
 import { parsePayload } from './payload';
 import type { SyncRun } from './syncRun';
 import { markerSchema, pendingDeletionsValue, type SyncLink, type ZoneMarker } from './syncState';
-
-import { CloudError, hasCloudErrorCode } from '@/lib/core/services/cloudError';
 
 export const MARKER_NAME = 'marker';
 

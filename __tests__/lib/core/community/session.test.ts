@@ -1,12 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
-import { createServerWithPosts } from './fakeServer';
-
 import { createMemoryStorage } from '@/dev/standIns/memoryStorage';
 import { listPosts } from '@/lib/core/community/postPages';
 import { queryKeys } from '@/lib/core/community/queryClient';
 import { CommunitySession } from '@/lib/core/community/session';
+
+import { createServerWithPosts } from './fakeServer';
 
 const advanceTime = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
 

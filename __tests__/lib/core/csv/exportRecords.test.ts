@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
-import { parseValidCsv } from './parseHelpers';
-
 import { loadDemoCollections } from '@/__tests__/support/demoCollections';
 import { buildCollectionCsv, buildCompleteCsv } from '@/lib/core/csv/exportRecords';
 import { COLLECTION_NAMES } from '@/lib/core/model/records';
 import { toMetricValue } from '@/lib/core/model/units';
+
+import { parseValidCsv } from './parseHelpers';
 
 function parseRows(text: string): string[][] {
   return Papa.parse<string[]>(text, { delimiter: ',', skipEmptyLines: true }).data;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { listMeasurements, parseCsv, parseValidCsv } from './parseHelpers';
-
 import { checkFileInfo } from '@/lib/core/csv/fileChecks';
+
+import { listMeasurements, parseCsv, parseValidCsv } from './parseHelpers';
 
 const HEADER = 'Date,Weight (kg)\n';
 const CLEAN_CSV = `${HEADER}2026-03-02,78.4\n2026-03-14,78.1\n`;

@@ -1,6 +1,6 @@
-import { createCollections, createReadings, getDateBefore, TODAY } from './insightFixtures';
-
 import { canRequestReview, selectCelebrations } from '@/lib/core/insights/achievements';
+
+import { createCollections, createReadings, getDateBefore, TODAY } from './insightFixtures';
 
 describe('selectCelebrations', () => {
   const badge = { type: 'badge', id: 'comeback', day: 100 };

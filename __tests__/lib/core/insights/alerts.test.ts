@@ -1,3 +1,8 @@
+import { listAlerts, listConfirmedEpisodes } from '@/lib/core/insights/alerts';
+import type { AlertLevel, AlertMetric } from '@/lib/core/insights/rebound';
+import { shiftDate } from '@/lib/core/model/localDate';
+import type { Collections, Profile } from '@/lib/core/model/records';
+
 import {
   createCollections,
   createGoal,
@@ -7,11 +12,6 @@ import {
   repeatValue,
   TODAY,
 } from './insightFixtures';
-
-import { listAlerts, listConfirmedEpisodes } from '@/lib/core/insights/alerts';
-import type { AlertLevel, AlertMetric } from '@/lib/core/insights/rebound';
-import { shiftDate } from '@/lib/core/model/localDate';
-import type { Collections, Profile } from '@/lib/core/model/records';
 
 const RISE = [...repeatValue(70, 90), ...createRamp(70, 0.06, 35)];
 const confirmedRise = createReadings(RISE);

@@ -1,11 +1,11 @@
-import { createCheckIn, createDaily, createLog, TODAY } from './insightFixtures';
-
 import { buildHeatGrid, findCravingPeak, listRecentLogs } from '@/lib/core/insights/cravings';
 import {
   calculateSleepAssociation,
   findDominantHungerType,
   rankTriggers,
 } from '@/lib/core/insights/foodNoiseSummary';
+
+import { createCheckIn, createDaily, createLog, TODAY } from './insightFixtures';
 
 const quietNoons = createDaily(20, 14, (daysAgo) => createLog(daysAgo, { intensity: 2 }));
 

@@ -1,3 +1,6 @@
+import { getHabitSummary } from '@/lib/core/insights/habits';
+import { shiftDate, toDayNumber } from '@/lib/core/model/localDate';
+
 import {
   createCheckIn,
   createCollections,
@@ -10,9 +13,6 @@ import {
   repeatValue,
   TODAY,
 } from './insightFixtures';
-
-import { getHabitSummary } from '@/lib/core/insights/habits';
-import { shiftDate, toDayNumber } from '@/lib/core/model/localDate';
 
 const summarize = (overrides) => getHabitSummary(createCollections(overrides), TODAY);
 const getDayBefore = (daysAgo: number) => toDayNumber(TODAY) - daysAgo;

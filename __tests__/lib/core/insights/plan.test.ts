@@ -1,3 +1,7 @@
+import { PLAN_ACTIONS } from '@/lib/content/planActions';
+import { buildWeeklyPlan } from '@/lib/core/insights/plan';
+import type { Collections, FoodNoiseLog } from '@/lib/core/model/records';
+
 import {
   createCheckIn,
   createCollections,
@@ -7,10 +11,6 @@ import {
   createWalk,
   TODAY,
 } from './insightFixtures';
-
-import { PLAN_ACTIONS } from '@/lib/content/planActions';
-import { buildWeeklyPlan } from '@/lib/core/insights/plan';
-import type { Collections, FoodNoiseLog } from '@/lib/core/model/records';
 
 function buildPlan(overrides: Partial<Collections>) {
   return buildWeeklyPlan(createCollections(overrides), 'stopped', TODAY);

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { createRamp, createReadings, getDateBefore, repeatValue, TODAY } from './insightFixtures';
-
 import { detectWeightRebound } from '@/lib/core/insights/rebound';
 import { shiftDate } from '@/lib/core/model/localDate';
+
+import { createRamp, createReadings, getDateBefore, repeatValue, TODAY } from './insightFixtures';
 
 function detectLevel(values: number[], stepDays = 1, goalWeightKg = 70) {
   return detectWeightRebound(createReadings(values, stepDays), goalWeightKg, TODAY)?.level ?? null;

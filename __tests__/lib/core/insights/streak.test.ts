@@ -15,7 +15,7 @@ const calculateForDays = (days: number[], today: number) =>
 const listRunsForDays = (days: number[], today: number) =>
   listStreakRuns(new Set(days.map(toDate)), toDate(today)).logging;
 
-it('acceptance check 4: days 1-5, a gap and day 8 give streak 1, best 5 and comeback 1', () => {
+it('acceptance 4: days 1-5, a gap and day 8 give streak 1, best 5 and comeback 1', () => {
   expect(calculateForDays([1, 2, 3, 4, 5, 8], 8)).toEqual({
     logging: { current: 1, best: 5 },
     comeback: { current: 1, best: 1 },

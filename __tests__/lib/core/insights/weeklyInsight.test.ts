@@ -1,3 +1,6 @@
+import { calculateWeeklyInsight, listPastWeekStarts } from '@/lib/core/insights/weeklyInsight';
+import type { Collections, Profile } from '@/lib/core/model/records';
+
 import {
   createCheckIn,
   createCollections,
@@ -9,9 +12,6 @@ import {
   repeatValue,
   TODAY,
 } from './insightFixtures';
-
-import { calculateWeeklyInsight, listPastWeekStarts } from '@/lib/core/insights/weeklyInsight';
-import type { Collections, Profile } from '@/lib/core/model/records';
 
 /** This week runs from 13 to 7 days before TODAY. */
 const LAST_MONDAY = '2026-12-28';

@@ -1,3 +1,10 @@
+import type { StandInCloudServer } from '@/dev/standIns/cloudServer';
+import { SyncDevice } from '@/dev/standIns/syncDevice';
+import { CloudError } from '@/lib/core/services/cloudError';
+import { changePhase } from '@/lib/core/store/planChanges';
+import { abandonRestore } from '@/lib/core/sync/abandonRestore';
+import { deleteAllData } from '@/lib/core/sync/deleteAllData';
+
 import {
   completeOnboarding,
   createSyncedPhone,
@@ -6,13 +13,6 @@ import {
   saveWeight,
   TODAY,
 } from './devices';
-
-import type { StandInCloudServer } from '@/dev/standIns/cloudServer';
-import { SyncDevice } from '@/dev/standIns/syncDevice';
-import { CloudError } from '@/lib/core/services/cloudError';
-import { changePhase } from '@/lib/core/store/planChanges';
-import { abandonRestore } from '@/lib/core/sync/abandonRestore';
-import { deleteAllData } from '@/lib/core/sync/deleteAllData';
 
 /** Accepts the offer, loses the connection after the first page, and abandons the restore. */
 async function abandonAfterFirstPage(server: StandInCloudServer, tablet: SyncDevice) {

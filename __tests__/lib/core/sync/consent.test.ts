@@ -1,3 +1,6 @@
+import { StandInCloudServer } from '@/dev/standIns/cloudServer';
+import { SyncDevice } from '@/dev/standIns/syncDevice';
+
 import {
   completeOnboarding,
   createSyncedPhone,
@@ -9,9 +12,6 @@ import {
   SECOND_ACCOUNT,
   syncInOrder,
 } from './devices';
-
-import { StandInCloudServer } from '@/dev/standIns/cloudServer';
-import { SyncDevice } from '@/dev/standIns/syncDevice';
 
 describe('another iCloud account', () => {
   it('receives nothing until the user agrees', async () => {

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
 
+import type { SyncDevice } from '@/dev/standIns/syncDevice';
+import { CloudError } from '@/lib/core/services/cloudError';
+import { listPendingEntries } from '@/lib/core/sync/push';
+
 import {
   createSyncedPair,
   FIRST_ACCOUNT,
@@ -10,10 +14,6 @@ import {
   saveWeight,
   syncInOrder,
 } from './devices';
-
-import type { SyncDevice } from '@/dev/standIns/syncDevice';
-import { CloudError } from '@/lib/core/services/cloudError';
-import { listPendingEntries } from '@/lib/core/sync/push';
 
 const deviceIndex = fc.nat(2);
 const id = fc.constantFrom('id-a', 'id-b', 'id-c', 'id-d', 'id-e');

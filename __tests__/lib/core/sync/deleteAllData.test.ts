@@ -1,3 +1,7 @@
+import { SyncDevice } from '@/dev/standIns/syncDevice';
+import { deleteAllData } from '@/lib/core/sync/deleteAllData';
+import { isErasingValue, isSyncEnabledValue } from '@/lib/core/sync/syncState';
+
 import {
   completeOnboarding,
   createSyncedPair,
@@ -11,10 +15,6 @@ import {
   saveWeight,
   SECOND_ACCOUNT,
 } from './devices';
-
-import { SyncDevice } from '@/dev/standIns/syncDevice';
-import { deleteAllData } from '@/lib/core/sync/deleteAllData';
-import { isErasingValue, isSyncEnabledValue } from '@/lib/core/sync/syncState';
 
 const { accountId } = FIRST_ACCOUNT;
 

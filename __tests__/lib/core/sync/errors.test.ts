@@ -1,3 +1,5 @@
+import { listPendingEntries } from '@/lib/core/sync/push';
+
 import {
   completeOnboarding,
   createSyncedPair,
@@ -9,8 +11,6 @@ import {
   saveWeight,
   syncInOrder,
 } from './devices';
-
-import { listPendingEntries } from '@/lib/core/sync/push';
 
 const { accountId } = FIRST_ACCOUNT;
 

@@ -1,3 +1,7 @@
+import { StandInCloudServer } from '@/dev/standIns/cloudServer';
+import { SyncDevice } from '@/dev/standIns/syncDevice';
+import { listPendingEntries } from '@/lib/core/sync/push';
+
 import {
   completeOnboarding,
   createSyncedPair,
@@ -10,10 +14,6 @@ import {
   saveWeight,
   syncInOrder,
 } from './devices';
-
-import { StandInCloudServer } from '@/dev/standIns/cloudServer';
-import { SyncDevice } from '@/dev/standIns/syncDevice';
-import { listPendingEntries } from '@/lib/core/sync/push';
 
 const { accountId } = FIRST_ACCOUNT;
 

@@ -1,7 +1,7 @@
-import { createSyncedPhone, FIRST_ACCOUNT, runBeforeCall, saveWeight } from './devices';
-
 import { listPendingEntries } from '@/lib/core/sync/push';
 import { startSyncScheduler } from '@/lib/core/sync/syncScheduler';
+
+import { createSyncedPhone, FIRST_ACCOUNT, runBeforeCall, saveWeight } from './devices';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
