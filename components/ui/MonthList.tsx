@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import type { LocalDate } from '@/lib/core/model/localDate';
 import { useToday } from '@/lib/core/services/today';
@@ -8,6 +9,9 @@ import { spacing } from '@/lib/theme/tokens';
 
 import { AppText } from './AppText';
 import { listContentStyle } from './pages';
+
+/** A hidden FlashList measures its rows as empty and renders all of them, so it gets pages. */
+const PAGE_ROW_COUNT = 60;
 
 type Props<Item> = {
   /** In ascending date order. */
@@ -21,10 +25,17 @@ type Props<Item> = {
 export function MonthList<Item extends { id: string; date: LocalDate }>(props: Props<Item>) {
   const { records, renderRecord, header, emptyState } = props;
   const today = useToday();
-  const newestFirst = useMemo(() => [...records].reverse(), [records]);
+  const navigation = useNavigation();
+  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
+  const newestFirst = useMemo(() => records.slice(-rowCount).reverse(), [records, rowCount]);
+  const addPage = (): void => {
+    if (navigation.isFocused()) setRowCount(rowCount + PAGE_ROW_COUNT);
+  };
   return (
     <FlashList
       data={newestFirst}
+      onEndReached={addPage}
+      onEndReachedThreshold={2}
       keyExtractor={(record) => record.id}
       contentContainerStyle={listContentStyle}
       maintainVisibleContentPosition={{ disabled: true }}

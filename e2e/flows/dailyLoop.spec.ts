@@ -88,3 +88,12 @@ test('another metric opens at its chart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Waist' }).click();
   await expect(chart).toBeInViewport();
 });
+
+test('scrolling Track reaches the oldest entry', async ({ page }) => {
+  await openPreview(page, '/track', { demo: 'stable' });
+  await page.getByRole('button', { name: /^Today/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Sun 13 Sep 2026')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+});
