@@ -70,8 +70,8 @@ test('VoiceOver can move the divider', async () => {
   await openCompare();
   await pressControl('Slider');
   const nativeEvent = { actionName: 'increment' };
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 75 });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 75 });
 });
 
 test('one photo is not enough to compare', async () => {
