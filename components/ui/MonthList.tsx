@@ -29,7 +29,8 @@ export function MonthList<Item extends { id: string; date: LocalDate }>(props: P
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const newestFirst = useMemo(() => records.slice(-rowCount).reverse(), [records, rowCount]);
   const addPage = (): void => {
-    if (navigation.isFocused()) setRowCount(rowCount + PAGE_ROW_COUNT);
+    const hasMoreRows = rowCount < records.length;
+    if (hasMoreRows && navigation.isFocused()) setRowCount(rowCount + PAGE_ROW_COUNT);
   };
   return (
     <FlashList

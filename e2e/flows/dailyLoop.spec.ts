@@ -97,3 +97,11 @@ test('scrolling Track reaches the oldest entry', async ({ page }) => {
     await expect(page.getByText('Sun 13 Sep 2026')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [50] });
 });
+
+test('a list shorter than one page stays usable', async ({ page }) => {
+  await openPreview(page, '/track', { demo: 'pounds' });
+  await page.getByRole('radio', { name: 'Waist' }).click();
+  await page.getByRole('img', { name: /Waist chart/ }).click();
+  await page.getByRole('radio', { name: 'Body fat' }).click();
+  await expect(page.getByRole('img', { name: /Body fat chart/ })).toBeVisible();
+});
