@@ -76,7 +76,9 @@ export function PhotoImage({ photo, size, resizeMode = 'cover', detail = 'title'
             </AppText>
           )}
           {detail === 'message' && (
-            <HintText align="center">{t(`photos.file.${problem}Message`)}</HintText>
+            <HintText align="center" style={styles.message}>
+              {t(`photos.file.${problem}Message`)}
+            </HintText>
           )}
         </Column>
       )}
@@ -87,4 +89,5 @@ export function PhotoImage({ photo, size, resizeMode = 'cover', detail = 'title'
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   placeholder: { padding: spacing.sm },
+  message: { paddingHorizontal: spacing.section },
 });
