@@ -22,6 +22,7 @@ const untranspiledPackages = [
 module.exports = {
   // With a cold cache, the first screen test compiles the whole app.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,
