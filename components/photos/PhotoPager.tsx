@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui/layout';
@@ -14,32 +14,25 @@ type Props = {
   onSelect(photo: ProgressPhoto): void;
 };
 
-/** One photo per page; swipe to change it and pinch to zoom. Remount it when the order changes. */
+/**
+ * One photo per page; swipe to change it and pinch to zoom.
+ * Remount it when the order changes, or when `index` changes without a swipe.
+ */
 export function PhotoPager({ photos, index, onSelect }: Props) {
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const [initialIndex] = useState(index);
-  const listRef = useRef<FlatList<ProgressPhoto>>(null);
-  const scrolledIndex = useRef(index);
-
-  useEffect(() => {
-    if (scrolledIndex.current === index) return;
-    scrolledIndex.current = index;
-    listRef.current?.scrollToIndex({ index, animated: false });
-  }, [index]);
 
   const selectOffset = (offset: number): void => {
     const pageIndex = Math.round(offset / width);
     const photo = photos[pageIndex];
-    if (!photo || pageIndex === scrolledIndex.current) return;
-    scrolledIndex.current = pageIndex;
+    if (!photo || pageIndex === index) return;
     onSelect(photo);
   };
 
   return (
     <Column fill onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <FlatList
-        ref={listRef}
         testID="photo-pager"
         tabIndex={0}
         data={photos}

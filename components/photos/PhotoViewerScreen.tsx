@@ -90,6 +90,12 @@ type ViewerProps = {
 function PhotoViewer({ photos, photo, onSelect }: ViewerProps) {
   const weight = useNearestWeight(photo.date);
   const index = photos.indexOf(photo);
+  // A step remounts the pager, since a scroll to a page that is not mounted yet can snap back.
+  const [stepCount, setStepCount] = useState(0);
+  const stepToPhoto = (neighbour: ProgressPhoto): void => {
+    setStepCount(stepCount + 1);
+    onSelect(neighbour);
+  };
   const renderStepButton = (step: -1 | 1) => {
     const neighbour = photos[index + step];
     return (
@@ -97,7 +103,7 @@ function PhotoViewer({ photos, photo, onSelect }: ViewerProps) {
         label={t(step < 0 ? 'photos.viewer.earlier' : 'photos.viewer.later')}
         icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
         disabled={!neighbour}
-        onPress={() => neighbour && onSelect(neighbour)}
+        onPress={() => neighbour && stepToPhoto(neighbour)}
       />
     );
   };
@@ -116,7 +122,7 @@ function PhotoViewer({ photos, photo, onSelect }: ViewerProps) {
       footer={<PhotoActions photo={photo} canCompare={photos.length > 1} />}
     >
       <PhotoPager
-        key={photos.map(({ id }) => id).join()}
+        key={[stepCount, ...photos.map(({ id }) => id)].join()}
         photos={photos}
         index={index}
         onSelect={onSelect}
